@@ -1,0 +1,27 @@
+import { format } from 'node:util';
+
+let messages: string[] = [];
+let isErrorLogAllowed = false;
+
+/** Starts collecting console errors and warnings for one test. */
+export function captureConsoleLog(): void {
+  messages = [];
+  isErrorLogAllowed = false;
+  for (const level of ['error', 'warn'] as const) {
+    jest.spyOn(console, level).mockImplementation((...values: unknown[]) => {
+      messages.push(format(...values));
+    });
+  }
+}
+
+/** Permits logged errors in the current test, and returns the live list of messages. */
+export function allowErrorLog(): string[] {
+  isErrorLogAllowed = true;
+  return messages;
+}
+
+export function assertNoUnexpectedLog(): void {
+  if (!isErrorLogAllowed && messages.length > 0) {
+    throw new Error(`The test logged without allowErrorLog():\n${messages.slice(0, 3).join('\n')}`);
+  }
+}
