@@ -1,0 +1,90 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import { createSerialQueue } from 'app/serialQueue';
+import type { SqlConnection, SqlStorage, SqlValue } from 'app/services/sqlStorage';
+import type { Unsubscribe } from 'app/services/subscription';
+
+import { migrateDatabase, recreateTables } from './migrate';
+import * as schema from './schema';
+import { runInTransaction } from './transaction';
+
+export type TableName = keyof typeof schema;
+type Operation<Result> = (orm: SqliteRemoteDatabase) => PromiseLike<Result>;
+
+/** Operations run one at a time, so an operation must not call read or write itself. */
+export interface Database {
+  read: <Result>(operation: Operation<Result>) => Promise<Result>;
+  /** Runs operation in a transaction, then reports changedTables to the subscribers. */
+  write: <Result>(changedTables: TableName[], operation: Operation<Result>) => Promise<Result>;
+  /** Drops and recreates every table. */
+  reset: () => Promise<void>;
+  subscribe: (listener: (changedTables: TableName[]) => void) => Unsubscribe;
+  close: () => Promise<void>;
+}
+
+const TABLE_NAMES = Object.keys(schema) as TableName[];
+
+function createOrm(connection: SqlConnection): SqliteRemoteDatabase {
+  return drizzle(
+    async (sql, parameters, method) => {
+      const rows = await connection.executeStatement(sql, parameters as SqlValue[]);
+      return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
+    },
+    { casing: 'snake_case' },
+  );
+}
+
+/** Drizzle's error message lists the parameters, which can hold transcripts and coordinates. */
+function throwWithoutParameters(error: unknown): never {
+  if (!(error instanceof DrizzleQueryError)) throw error;
+  throw new Error(`Query failed: ${error.query}`, { cause: error.cause });
+}
+
+function createDatabase(connection: SqlConnection): Database {
+  const orm = createOrm(connection);
+  const enqueueTask = createSerialQueue();
+  const listeners = new Set<(changedTables: TableName[]) => void>();
+
+  async function runOperation<Result>(operation: Operation<Result>): Promise<Result> {
+    return Promise.resolve(operation(orm)).catch(throwWithoutParameters);
+  }
+
+  async function write<Result>(
+    changedTables: TableName[],
+    operation: Operation<Result>,
+  ): Promise<Result> {
+    const result = await enqueueTask(() =>
+      runInTransaction(connection, () => runOperation(operation)),
+    );
+    listeners.forEach((listener) => listener(changedTables));
+    return result;
+  }
+
+  return {
+    read: (operation) => enqueueTask(() => runOperation(operation)),
+    write,
+    reset: () => write(TABLE_NAMES, () => recreateTables(connection)),
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => enqueueTask(connection.close),
+  };
+}
+
+/** Opens and migrates the database. On failure it closes the connection and erases nothing. */
+export async function openDatabase(sqlStorage: SqlStorage): Promise<Database> {
+  const connection = await sqlStorage.openConnection();
+  try {
+    // Foreign keys stay off during migration: rebuilding a table would otherwise cascade deletes.
+    await connection.executeScript('PRAGMA foreign_keys = OFF');
+    await migrateDatabase(connection);
+    // secure_delete overwrites deleted transcripts in the file.
+    await connection.executeScript('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  return createDatabase(connection);
+}

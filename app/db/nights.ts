@@ -1,0 +1,34 @@
+import { eq, inArray } from 'drizzle-orm';
+
+import { OPEN_NIGHT_STATES, type Night } from 'app/domain/night';
+
+import type { Database } from './database';
+import { nights } from './schema';
+
+export async function findNight(database: Database, nightId: string): Promise<Night | null> {
+  const [night] = await database.read((orm) =>
+    orm.select().from(nights).where(eq(nights.id, nightId)),
+  );
+  return night ?? null;
+}
+
+export async function findOpenNight(database: Database): Promise<Night | null> {
+  const [night] = await database.read((orm) =>
+    orm.select().from(nights).where(inArray(nights.state, OPEN_NIGHT_STATES)),
+  );
+  return night ?? null;
+}
+
+/** Inserts the night, or overwrites the row with its id. */
+export async function saveNight(database: Database, night: Night): Promise<void> {
+  await database.write(['nights'], (orm) =>
+    orm.insert(nights).values(night).onConflictDoUpdate({ target: nights.id, set: night }),
+  );
+}
+
+/** Deletes the night with its motion and clip rows. Its bookmark and its clip files remain. */
+export async function deleteNight(database: Database, nightId: string): Promise<void> {
+  await database.write(['nights', 'motionEvents', 'clips', 'bookmarks'], (orm) =>
+    orm.delete(nights).where(eq(nights.id, nightId)),
+  );
+}
