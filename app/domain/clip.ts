@@ -31,6 +31,8 @@ export interface Clip {
 
 export const CLIP_DIRECTORY = 'clips';
 export const CLIP_RETENTION_DAYS = 14;
+/** Capture does not start with less free storage. */
+export const MIN_FREE_BYTES = 500_000_000;
 
 const CLIP_FILE_PATH_PATTERN = new RegExp(`^${CLIP_DIRECTORY}/(.+)_(\\d+)\\.aac$`);
 
