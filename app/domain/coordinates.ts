@@ -2,11 +2,12 @@ import type { Coordinates } from 'app/astronomy/sunPosition';
 
 import type { Settings } from './settings';
 
-export type CoordinateError = 'empty' | 'format' | 'range';
+type CoordinateError = 'empty' | 'format' | 'range';
 type CoordinateResult = { degrees: number } | { error: CoordinateError };
 
 /** The text of the latitude and longitude fields. */
 export type CoordinateTexts = Record<keyof Coordinates, string>;
+export type CoordinateErrors = Partial<Record<keyof Coordinates, CoordinateError>>;
 
 interface Axis {
   maxDegrees: number;
@@ -81,6 +82,25 @@ export function splitCoordinatePair(text: string): CoordinateTexts | null {
     }
   }
   return null;
+}
+
+/** Parses both fields. One field may hold a pair if the other is empty. */
+export function parseCoordinateTexts(
+  texts: CoordinateTexts,
+): { coordinates: Coordinates } | { errors: CoordinateErrors } {
+  const hasEmptyField = texts.latitude.trim() === '' || texts.longitude.trim() === '';
+  const pair = hasEmptyField ? splitCoordinatePair(texts.latitude + texts.longitude) : null;
+  const latitude = parseLatitude((pair ?? texts).latitude);
+  const longitude = parseLongitude((pair ?? texts).longitude);
+  if ('degrees' in latitude && 'degrees' in longitude) {
+    return { coordinates: { latitude: latitude.degrees, longitude: longitude.degrees } };
+  }
+  return {
+    errors: {
+      latitude: 'error' in latitude ? latitude.error : undefined,
+      longitude: 'error' in longitude ? longitude.error : undefined,
+    },
+  };
 }
 
 export function getCoordinates({ lat, lon }: Pick<Settings, 'lat' | 'lon'>): Coordinates | null {

@@ -76,3 +76,11 @@ export function listSolarTerms(quarter: Quarter): SolarTerm[] {
     };
   });
 }
+
+/** Returns the text to show beside name.ja, or null in a language that reads those characters. */
+export function getSolarTermTranslation(
+  name: SolarTerm['name'],
+  language: Language,
+): string | null {
+  return language === 'ja' || language === 'zh-Hant' ? null : name[language];
+}

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import {
   getCoordinates,
+  parseCoordinateTexts,
   parseLatitude,
   parseLongitude,
   splitCoordinatePair,
@@ -99,6 +100,26 @@ describe('splitCoordinatePair', () => {
       expect(splitCoordinatePair(text)).toBeNull();
     },
   );
+});
+
+describe('parseCoordinateTexts', () => {
+  test('reports the error of each field', () => {
+    expect(parseCoordinateTexts({ latitude: '91', longitude: '' })).toEqual({
+      errors: { latitude: 'range', longitude: 'empty' },
+    });
+  });
+
+  test('accepts a pair in one field when the other is empty', () => {
+    expect(parseCoordinateTexts({ latitude: '35.66, 139.74', longitude: '' })).toEqual({
+      coordinates: { latitude: 35.66, longitude: 139.74 },
+    });
+  });
+
+  test('does not let a pair override a filled field', () => {
+    expect(parseCoordinateTexts({ latitude: '-23, 55', longitude: '-46,63' })).toEqual({
+      errors: { latitude: 'format' },
+    });
+  });
 });
 
 describe('getCoordinates', () => {

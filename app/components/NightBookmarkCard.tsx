@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Bookmark } from 'app/domain/bookmark';
+import { getLocalDate } from 'app/domain/localDate';
+import type { Night } from 'app/domain/night';
+import { getQuarter, getSeason } from 'app/domain/season';
+import { useBookmark, useLatestBookmarks } from 'app/stores/bookmarkQueries';
+import { useLocale } from 'app/stores/hooks';
+import { colors } from 'app/theme/colors';
+import { layout } from 'app/theme/layout';
+import { quarterThemes } from 'app/theme/quarterThemes';
+import { sharedStyles } from 'app/theme/sharedStyles';
+
+import { Gradient } from './art/Gradient';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Moon } from './Moon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useIsMoonMirrored } from './useIsMoonMirrored';
+import { useMoonDescription } from './useMoonDescription';
+
+interface NightBookmarkCardProps {
+  night: Night;
+  onPress: (bookmark: Bookmark) => void;
+}
+
+/** The bookmark of the date on which night started. Renders nothing for a nap or without one. */
+export function NightBookmarkCard({ night, onPress }: NightBookmarkCardProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLocale((state) => state.language);
+  const isMoonMirrored = useIsMoonMirrored();
+  const describeMoon = useMoonDescription();
+  const bookmark = useBookmark(getLocalDate(night.goodNightAt, night.startUtcOffsetMinutes)).data;
+  const latestBookmarks = useLatestBookmarks().data;
+  if (night.isNap || !bookmark || !latestBookmarks) return null;
+
+  const { names, meaning } = getSeason(bookmark.seasonIndex);
+  const { cardTint } = quarterThemes[getQuarter(bookmark.seasonIndex)];
+  const caption = t(`bookmarks.nightCard.${bookmark.nightId === night.id ? 'new' : 'existing'}`, {
+    collected: latestBookmarks.length,
+  });
+
+  return (
+    <Touchable
+      aria-label={[caption, names[language], meaning[language], describeMoon(bookmark)].join(', ')}
+      onPress={() => onPress(bookmark)}
+    >
+      <Card style={styles.card}>
+        <Gradient
+          isHorizontal
+          stops={[
+            [0, cardTint],
+            [0.7, colors.surface],
+          ]}
+        />
+        <View>
+          <Moon size={44} moonPhase={bookmark.moonPhase} isMirrored={isMoonMirrored} />
+        </View>
+        <View style={sharedStyles.fill}>
+          <Text variant="caption" color="accent">
+            {caption}
+          </Text>
+          <Text variant="seasonName">{names.ja}</Text>
+          <Text variant="caption" color="textMuted">
+            {meaning[language]}
+          </Text>
+        </View>
+        <Icon name="chevron-right" size={18} color="textMuted" />
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...sharedStyles.row, gap: layout.margin, overflow: 'hidden' },
+});

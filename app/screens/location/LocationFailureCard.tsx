@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Callout } from 'app/components/Callout';
+import { RowCard } from 'app/components/Card';
+import { useAnnouncement } from 'app/components/useAnnouncement';
+import { useServices } from 'app/stores/hooks';
+import { useTaskRunner } from 'app/stores/useTaskRunner';
+
+import type { LocationFailure } from './useDeviceLocation';
+
+export function LocationFailureCard({ failure }: { failure: LocationFailure }): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  const runTask = useTaskRunner();
+  const title = t(`location.failures.${failure}.title`);
+  useAnnouncement(title);
+
+  const settingsAction = {
+    label: t('common.openSettings'),
+    onPress: () => runTask(system.openSettings('app')),
+  };
+  return (
+    <RowCard>
+      <Callout
+        icon="alert-circle"
+        iconColor="danger"
+        title={title}
+        description={t(`location.failures.${failure}.description`)}
+        action={failure === 'blocked' ? settingsAction : undefined}
+      />
+    </RowCard>
+  );
+}

@@ -1,0 +1,54 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Coordinates } from 'app/astronomy/sunPosition';
+import { RowCard } from 'app/components/Card';
+import { Row } from 'app/components/Row';
+import { getLocalDate } from 'app/domain/localDate';
+import { computeSolarDay } from 'app/domain/solarDay';
+import { MINUTE_MS } from 'app/domain/units';
+import { useFormatters } from 'app/stores/hooks';
+import { useNow } from 'app/stores/useNow';
+
+const ANGLE_FORMAT: Intl.NumberFormatOptions = {
+  minimumFractionDigits: 1,
+  maximumFractionDigits: 1,
+};
+
+/** The intermediate values of today's calculation at coordinates. */
+export function SunFigures({ coordinates }: { coordinates: Coordinates }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration, formatNumber, formatTimeWithSeconds } = useFormatters();
+  const today = getLocalDate(useNow(MINUTE_MS));
+  const { solarNoonAt, noonAltitudeDeg, declinationDeg, daylightMs } = useMemo(
+    () => computeSolarDay(today, coordinates),
+    [today, coordinates],
+  );
+
+  const declination = t(declinationDeg < 0 ? 'sunPath.south' : 'sunPath.north', {
+    degrees: formatNumber(Math.abs(declinationDeg), ANGLE_FORMAT),
+  });
+  const rows = [
+    { label: t('sunMethod.figures.solarNoon'), value: formatTimeWithSeconds(solarNoonAt) },
+    {
+      label: t('sunMethod.figures.noonAltitude'),
+      value: `${formatNumber(noonAltitudeDeg, ANGLE_FORMAT)}°`,
+    },
+    { label: t('sunMethod.figures.declination'), value: declination },
+    { label: t('sunMethod.figures.daylight'), value: formatDuration(daylightMs) },
+  ];
+
+  return (
+    <RowCard>
+      {rows.map((row) => (
+        <Row
+          key={row.label}
+          {...row}
+          labelColor="textMuted"
+          valueColor="text"
+          valueVariant="figure"
+        />
+      ))}
+    </RowCard>
+  );
+}
