@@ -1,0 +1,76 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Separator } from 'app/components/Card';
+import { SectionTitle } from 'app/components/SectionTitle';
+import type { LocalDate } from 'app/domain/localDate';
+import { getMorningDate, type NightEntry } from 'app/domain/nightHistory';
+import { useFormatters } from 'app/stores/hooks';
+import { useToday } from 'app/stores/useToday';
+import { layout } from 'app/theme/layout';
+import { sharedStyles } from 'app/theme/sharedStyles';
+
+import { NightRow } from './NightRow';
+
+interface ListItem {
+  entry: NightEntry;
+  isFirstOfMonth: boolean;
+}
+
+function createListItems(entries: NightEntry[]): ListItem[] {
+  const months = entries.map(({ night }) => getMorningDate(night).slice(0, 7));
+  return entries.map((entry, index) => ({
+    entry,
+    isFirstOfMonth: months[index] !== months[index - 1],
+  }));
+}
+
+function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
+  return (
+    <View style={sharedStyles.contentColumn}>
+      {item.isFirstOfMonth ? <MonthTitle date={getMorningDate(item.entry.night)} /> : <Separator />}
+      <NightRow entry={item.entry} />
+    </View>
+  );
+}
+
+interface NightListProps {
+  /** Latest first. */
+  entries: NightEntry[];
+  header: ReactElement;
+  onEndReached: () => void;
+}
+
+export function NightList({ entries, header, onEndReached }: NightListProps): ReactElement {
+  const items = useMemo(() => createListItems(entries), [entries]);
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.entry.night.id}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      // Anchoring to the first row would scroll the charts away when their height changes.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function MonthTitle({ date }: { date: LocalDate }): ReactElement {
+  const { formatDate } = useFormatters();
+  const isCurrentYear = useToday().startsWith(date.slice(0, 4));
+  return (
+    <View style={styles.monthTitle}>
+      <SectionTitle title={formatDate(date, isCurrentYear ? 'month' : 'monthYear')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: layout.margin },
+  header: { ...sharedStyles.contentColumn, gap: layout.gap },
+  monthTitle: { paddingTop: 8, paddingBottom: 4 },
+});

@@ -1,0 +1,134 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { NightRing } from 'app/components/NightRing';
+import { Text } from 'app/components/Text';
+import { Touchable } from 'app/components/Touchable';
+import { useNightTexts } from 'app/components/useNightTexts';
+import { getMorningDate, getWakeOutcome, type NightEntry } from 'app/domain/nightHistory';
+import { estimateSleepDuration } from 'app/domain/sleepEstimate';
+import { useFormatters } from 'app/stores/hooks';
+import { colors, type ColorName } from 'app/theme/colors';
+import { layout } from 'app/theme/layout';
+import { sharedStyles } from 'app/theme/sharedStyles';
+
+const RING_SIZE = 48;
+const MIN_TEXTS_WIDTH = 110;
+
+interface RowTexts {
+  tags: { label: string; color: ColorName }[];
+  details: string[];
+  timeToUp: string | null;
+}
+
+function useRowTexts({ night, motionTimesMs }: NightEntry): RowTexts {
+  const { t } = useTranslation();
+  const { formatDuration, formatTime } = useFormatters();
+  const outcome = getWakeOutcome(night);
+  const tags: RowTexts['tags'] = [];
+  if (night.isNap) tags.push({ label: t('log.row.nap'), color: 'secondaryText' });
+  if (night.backupFired) tags.push({ label: t('nightFigures.backupRang'), color: 'accent' });
+  if (outcome.kind === 'abandoned') {
+    tags.push({ label: t('nightFigures.outcome.abandoned'), color: 'textMuted' });
+    const time = formatTime(night.goodNightAt, night.startUtcOffsetMinutes);
+    return { tags, details: [t('log.row.bedtime', { time })], timeToUp: null };
+  }
+
+  const sleep = estimateSleepDuration(night, motionTimesMs);
+  const sleepText =
+    sleep.kind === 'unknown'
+      ? t('log.row.sleep.unknown')
+      : t(`log.row.sleep.${sleep.kind}`, { duration: formatDuration(sleep.durationMs) });
+  if (outcome.kind !== 'upAfterRamp') {
+    return {
+      tags,
+      details: [t(`nightFigures.outcome.${outcome.kind}`), sleepText],
+      timeToUp: null,
+    };
+  }
+  const time = formatTime(outcome.ringStartAt, night.endUtcOffsetMinutes);
+  return {
+    tags,
+    details: [t('log.row.birdsBegan', { time }), sleepText],
+    timeToUp: formatDuration(outcome.timeToUpMs),
+  };
+}
+
+export const NightRow = memo(function NightRow({ entry }: { entry: NightEntry }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { fontScale } = useWindowDimensions();
+  const navigation = useNavigation();
+  const { tags, details, timeToUp } = useRowTexts(entry);
+  const { ringDescription } = useNightTexts(entry);
+  const date = getMorningDate(entry.night);
+  const accessibilityLabel = [
+    formatDate(date, 'weekdayDayMonth'),
+    ...tags.map((tag) => tag.label),
+    ...details,
+    ...(timeToUp === null ? [] : [t('log.row.timeToGetUp', { duration: timeToUp })]),
+  ].join(', ');
+
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      accessibilityHint={ringDescription}
+      onPress={() => navigation.navigate('NightRing', { nightId: entry.night.id })}
+      style={styles.row}
+    >
+      <NightRing entry={entry} size={RING_SIZE} />
+      <View style={styles.content}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXTS_WIDTH * fontScale }]}>
+          <View style={styles.line}>
+            <Text variant="bodyStrong">{formatDate(date, 'weekdayDay')}</Text>
+            {tags.map(({ label, color }) => (
+              <View key={label} style={styles.tag}>
+                <Text variant="captionStrong" size={12} color={color}>
+                  {label}
+                </Text>
+              </View>
+            ))}
+          </View>
+          <View style={styles.line}>
+            {details.map((detail, index) => (
+              <Text key={index} variant="caption" color="textMuted" style={sharedStyles.shrink}>
+                {detail}
+              </Text>
+            ))}
+          </View>
+        </View>
+        {timeToUp !== null && (
+          <View style={styles.timeToUp}>
+            <Text variant="figure">{timeToUp}</Text>
+            <Text variant="caption" color="textMuted">
+              {t('log.row.toGetUp')}
+            </Text>
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { ...sharedStyles.row, paddingVertical: 9, paddingHorizontal: 4 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: layout.gap,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  tag: {
+    flexShrink: 1,
+    paddingHorizontal: 8,
+    paddingVertical: 1,
+    borderRadius: 10,
+    backgroundColor: colors.surfaceRaised,
+  },
+  timeToUp: { flexShrink: 1, alignItems: 'flex-end', gap: 1 },
+});
