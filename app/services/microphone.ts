@@ -22,6 +22,6 @@ export interface Microphone {
   requestPermission: () => Promise<PermissionState>;
   /** Needs the foreground and the 'recording' audio mode. On Android it may never settle. */
   startRecording: () => Promise<Recording>;
-  /** Deletes the files that a killed process left. Does nothing while a recording starts or runs. */
+  /** Deletes the files that a killed process left. Does nothing after a startRecording call. */
   deleteLeftoverRecordings: () => void;
 }

@@ -5,6 +5,7 @@ import { loadSampleFrames, loopSampleFrames, type SampleId } from 'dev/samples/a
 
 import type { FakeClipStorage } from './FakeClipStorage';
 import { FakeRecording } from './FakeRecording';
+import { resolvePermissionPrompt } from './permissionPrompt';
 
 /** A microphone in a quiet room. A sound made while it does not record is lost. */
 export class FakeMicrophone implements Microphone {
@@ -24,8 +25,7 @@ export class FakeMicrophone implements Microphone {
   }
 
   async requestPermission(): Promise<PermissionState> {
-    const showsPrompt = this.permission === 'undetermined' || this.permission === 'denied';
-    if (showsPrompt) this.permission = this.permissionResponse;
+    this.permission = resolvePermissionPrompt(this.permission, this.permissionResponse);
     return this.permission;
   }
 
@@ -38,7 +38,7 @@ export class FakeMicrophone implements Microphone {
   }
 
   deleteLeftoverRecordings(): void {
-    if (!this.isRecording()) this.clipStorage.recordingFiles.clear();
+    if (!this.recording) this.clipStorage.recordingFiles.clear();
   }
 
   /** Returns true from the start of a recording until its stop, also while it is paused. */
