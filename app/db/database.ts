@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
+import { createEmitter } from 'app/emitter';
 import { createSerialQueue } from 'app/serialQueue';
 import type { SqlConnection, SqlStorage, SqlValue } from 'app/services/sqlStorage';
 import type { Unsubscribe } from 'app/services/subscription';
@@ -26,13 +27,10 @@ export interface Database {
 const TABLE_NAMES = Object.keys(schema) as TableName[];
 
 function createOrm(connection: SqlConnection): SqliteRemoteDatabase {
-  return drizzle(
-    async (sql, parameters, method) => {
-      const rows = await connection.executeStatement(sql, parameters as SqlValue[]);
-      return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
-    },
-    { casing: 'snake_case' },
-  );
+  return drizzle(async (sql, parameters, method) => {
+    const rows = await connection.executeStatement(sql, parameters as SqlValue[]);
+    return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
+  });
 }
 
 /** Drizzle's error message lists the parameters, which can hold transcripts and coordinates. */
@@ -44,7 +42,7 @@ function throwWithoutParameters(error: unknown): never {
 function createDatabase(connection: SqlConnection): Database {
   const orm = createOrm(connection);
   const enqueueTask = createSerialQueue();
-  const listeners = new Set<(changedTables: TableName[]) => void>();
+  const emitter = createEmitter<TableName[]>();
 
   async function runOperation<Result>(operation: Operation<Result>): Promise<Result> {
     return Promise.resolve(operation(orm)).catch(throwWithoutParameters);
@@ -57,7 +55,7 @@ function createDatabase(connection: SqlConnection): Database {
     const result = await enqueueTask(() =>
       runInTransaction(connection, () => runOperation(operation)),
     );
-    listeners.forEach((listener) => listener(changedTables));
+    emitter.emit(changedTables);
     return result;
   }
 
@@ -65,10 +63,7 @@ function createDatabase(connection: SqlConnection): Database {
     read: (operation) => enqueueTask(() => runOperation(operation)),
     write,
     reset: () => write(TABLE_NAMES, () => recreateTables(connection)),
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
     close: () => enqueueTask(connection.close),
   };
 }

@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { desc, eq, inArray, sql } from 'drizzle-orm';
 
 import { OPEN_NIGHT_STATES, type Night } from 'app/domain/night';
 
@@ -17,6 +17,21 @@ export async function findOpenNight(database: Database): Promise<Night | null> {
     orm.select().from(nights).where(inArray(nights.state, OPEN_NIGHT_STATES)),
   );
   return night ?? null;
+}
+
+/** Returns the ids of the nightCount most recently inserted nights, whatever the clock said. */
+export async function listRecentNightIds(
+  database: Database,
+  nightCount: number,
+): Promise<string[]> {
+  const rows = await database.read((orm) =>
+    orm
+      .select({ id: nights.id })
+      .from(nights)
+      .orderBy(desc(sql`rowid`))
+      .limit(nightCount),
+  );
+  return rows.map((row) => row.id);
 }
 
 /** Inserts the night, or overwrites the row with its id. */
