@@ -17,19 +17,52 @@ export interface DeviceConditions {
   battery: BatteryStatus | null;
 }
 
-export type MediaVolumeState = 'unknown' | 'muted' | 'low' | 'normal';
-export type BatteryHint = 'low' | 'notCharging';
+const ALARM_PROBLEMS = ['backupNotPermitted', 'volumeMuted', 'volumeLow', 'silentMode'] as const;
+/** A condition that can keep the birds or the backup from being heard. */
+export type AlarmProblem = (typeof ALARM_PROBLEMS)[number];
+
+const BATTERY_HINTS = ['notCharging', 'batteryLow'] as const;
+type BatteryHint = (typeof BATTERY_HINTS)[number];
+
+export type ConditionName =
+  | AlarmProblem
+  | BatteryHint
+  | 'backupPermitted'
+  | 'volumeNormal'
+  | 'volumeUnknown'
+  | 'silentModeOff'
+  | 'charging';
 
 const LOW_MEDIA_VOLUME = 0.3;
 const LOW_BATTERY_LEVEL = 0.3;
 
-export function classifyMediaVolume(mediaVolume: number | null): MediaVolumeState {
-  if (mediaVolume === null) return 'unknown';
-  if (mediaVolume === 0) return 'muted';
-  return mediaVolume < LOW_MEDIA_VOLUME ? 'low' : 'normal';
+export function classifyMediaVolume(mediaVolume: number | null): ConditionName {
+  if (mediaVolume === null) return 'volumeUnknown';
+  if (mediaVolume === 0) return 'volumeMuted';
+  return mediaVolume < LOW_MEDIA_VOLUME ? 'volumeLow' : 'volumeNormal';
 }
 
-export function getBatteryHint(battery: BatteryStatus | null): BatteryHint | null {
-  if (!battery || battery.isCharging) return null;
-  return battery.level < LOW_BATTERY_LEVEL ? 'low' : 'notCharging';
+export function classifyBattery({ isCharging, level }: BatteryStatus): ConditionName {
+  if (isCharging) return 'charging';
+  return level < LOW_BATTERY_LEVEL ? 'batteryLow' : 'notCharging';
+}
+
+/** Returns the state of the permission and the volume, and of silent mode and battery if known. */
+export function getAlarmReadiness(conditions: DeviceConditions): ConditionName[] {
+  const { notificationPermission, mediaVolume, isSilentMode, battery } = conditions;
+  const names: ConditionName[] = [
+    notificationPermission === 'granted' ? 'backupPermitted' : 'backupNotPermitted',
+    classifyMediaVolume(mediaVolume),
+  ];
+  if (isSilentMode !== null) names.push(isSilentMode ? 'silentMode' : 'silentModeOff');
+  if (battery) names.push(classifyBattery(battery));
+  return names;
+}
+
+export function getAlarmProblems(conditions: DeviceConditions): AlarmProblem[] {
+  return ALARM_PROBLEMS.filter((problem) => getAlarmReadiness(conditions).includes(problem));
+}
+
+export function getBatteryHint(conditions: DeviceConditions): BatteryHint | undefined {
+  return BATTERY_HINTS.find((hint) => getAlarmReadiness(conditions).includes(hint));
 }

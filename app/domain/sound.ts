@@ -26,7 +26,11 @@ export function selectWakeSound(option: WakeSoundOption, wakeAt: Date): WakeSoun
   return WAKE_SOUND_IDS[wrapValue(dayIndex, WAKE_SOUND_IDS.length)] ?? MORNING_SOUND_ID;
 }
 
-/** Returns the wake sound that replaces soundId when it fails to load. */
-export function getFallbackWakeSound(soundId: WakeSoundId): WakeSoundId {
-  return WAKE_SOUND_IDS[WAKE_SOUND_IDS.indexOf(soundId) + 1] ?? WAKE_SOUND_IDS[0];
+/** Returns soundId, or the next entry of soundIds for each time that loading has failed. */
+export function getFallbackSound(
+  soundIds: readonly SoundId[],
+  soundId: SoundId,
+  loadFailureCount: number,
+): SoundId {
+  return soundIds[(soundIds.indexOf(soundId) + loadFailureCount) % soundIds.length] ?? soundId;
 }

@@ -1,7 +1,8 @@
 import { Accelerometer as ExpoAccelerometer } from 'expo-sensors';
 
+import type { Acceleration } from 'app/domain/motion';
 import { SECOND_MS } from 'app/domain/units';
-import type { Acceleration, Accelerometer } from 'app/services/accelerometer';
+import type { Accelerometer } from 'app/services/accelerometer';
 import type { Unsubscribe } from 'app/services/subscription';
 
 const SAMPLE_INTERVAL_MS = SECOND_MS;

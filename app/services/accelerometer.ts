@@ -1,11 +1,6 @@
-import type { Unsubscribe } from './subscription';
+import type { Acceleration } from 'app/domain/motion';
 
-/** Acceleration along each device axis, in g. */
-export interface Acceleration {
-  x: number;
-  y: number;
-  z: number;
-}
+import type { Unsubscribe } from './subscription';
 
 export interface Accelerometer {
   /** Delivers samples at 1 Hz. Android stops delivery when the activity pauses; subscribe again. */

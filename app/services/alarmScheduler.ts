@@ -9,7 +9,7 @@ export interface AlarmText {
 }
 
 export interface AlarmEvent {
-  /** 'fired': it rang while the app was running. 'opened': the user tapped its notification. */
+  /** 'fired': it rang with the app in the foreground. 'opened': the user tapped its notification. */
   type: 'fired' | 'opened';
   alarm: Alarm;
 }

@@ -1,0 +1,71 @@
+import { createNightAlarm, getAlarmSubject, type Alarm } from './alarm';
+import type { DevicePlatform } from './deviceConditions';
+import type { Night } from './night';
+import { HOUR_MS } from './units';
+import { planWeekdayAlarms, type WeekdayAlarmInputs } from './weekdayAlarms';
+
+/**
+ * iOS holds 64 requests and an alarm takes 6. Eight weekday alarms leave room for a night's old and
+ * new backup and for a test alarm.
+ */
+const WEEKDAY_ALARM_LIMITS: Record<DevicePlatform, number> = { ios: 8, android: 30 };
+/** The OS can deliver an alarm minutes late, so a due alarm stays until the user acts. */
+const DUE_ALARM_RETENTION_MS = HOUR_MS;
+
+export interface AlarmPlanInputs extends WeekdayAlarmInputs {
+  platform: DevicePlatform;
+  /** The ids of the open night and of recently closed ones. */
+  knownNightIds: readonly string[];
+}
+
+export interface AlarmPlan {
+  weekdayAlarms: Alarm[];
+  /** Existing alarms to cancel. */
+  obsoleteAlarms: Alarm[];
+  /** The backup of a night whose row was never written. It stays, since the user relies on it. */
+  orphanAlarm: Alarm | null;
+}
+
+export function getNightBackup(night: Night): Alarm {
+  return createNightAlarm(night.id, night.backupAt);
+}
+
+/** A replaced backup stays until its replacement is scheduled. */
+function isBackupInUse(alarm: Alarm, night: Night | null): boolean {
+  if (!night || getAlarmSubject(alarm) !== night.id || night.backupState === 'cancelled')
+    return false;
+  return alarm.id === getNightBackup(night).id || night.backupState !== 'scheduled';
+}
+
+function findOrphanAlarm(alarms: Alarm[], inputs: AlarmPlanInputs): Alarm | null {
+  const { openNight, knownNightIds } = inputs;
+  if (openNight?.backupState === 'scheduled' && !openNight.isNap) return null;
+  const nightAlarms = alarms.filter((alarm) => alarm.kind === 'night');
+  return nightAlarms.find((alarm) => !knownNightIds.includes(getAlarmSubject(alarm))) ?? null;
+}
+
+function isDueWeekdayAlarm(alarm: Alarm, { dismissedDates, now }: AlarmPlanInputs): boolean {
+  const isDismissed = dismissedDates.includes(getAlarmSubject(alarm));
+  return alarm.kind === 'weekday' && alarm.fireAt <= now && !isDismissed;
+}
+
+/** Compares the OS's scheduled and delivered existingAlarms with the alarms that must exist. */
+export function computeAlarmPlan(inputs: AlarmPlanInputs, existingAlarms: Alarm[]): AlarmPlan {
+  const recentAlarms = existingAlarms.filter(
+    (alarm) => inputs.now.getTime() - alarm.fireAt.getTime() < DUE_ALARM_RETENTION_MS,
+  );
+  const orphanAlarm = findOrphanAlarm(recentAlarms, inputs);
+  const retainedAlarms = recentAlarms.filter(
+    (alarm) => alarm === orphanAlarm || isDueWeekdayAlarm(alarm, inputs),
+  );
+  const weekdayAlarmCount = WEEKDAY_ALARM_LIMITS[inputs.platform] - retainedAlarms.length;
+  const weekdayAlarms = planWeekdayAlarms(inputs, weekdayAlarmCount);
+  const requiredIds = [
+    ...weekdayAlarms,
+    ...retainedAlarms,
+    ...recentAlarms.filter((alarm) => alarm.kind === 'test'),
+    ...existingAlarms.filter((alarm) => isBackupInUse(alarm, inputs.openNight)),
+  ].map((alarm) => alarm.id);
+  const obsoleteAlarms = existingAlarms.filter((alarm) => !requiredIds.includes(alarm.id));
+  return { weekdayAlarms, obsoleteAlarms, orphanAlarm };
+}
