@@ -1,0 +1,15 @@
+import type { Database } from 'app/db/database';
+import type { Translate } from 'app/i18n/translator';
+import type { Settings } from 'app/domain/settings';
+import type { Services } from 'app/services/services';
+
+import type { RetryingWriter } from './retryingWriter';
+
+/** The dependencies that the engine's controllers share. */
+export interface EngineContext {
+  services: Services;
+  database: Database;
+  writer: RetryingWriter;
+  t: Translate;
+  getSettings: () => Settings;
+}

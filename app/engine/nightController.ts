@@ -1,0 +1,195 @@
+import type { NapMinutes, Night } from 'app/domain/night';
+import { hasBackupFired, isAlarmMissed, isNightExpired } from 'app/domain/nightTimeline';
+import { closeNight, createNight, rescheduleNight, snoozeNight } from 'app/domain/nightTransitions';
+import { MINUTE_MS } from 'app/domain/units';
+import { computeNextWakeAt } from 'app/domain/wakeTime';
+import { createEmitter } from 'app/emitter';
+import { createLogger } from 'app/logger';
+
+import type { EngineContext } from './engineContext';
+import { createNightSession, type AudioState, type NightSession } from './nightSession';
+import { deleteNightWithoutClips, storeNight } from './nightStorage';
+
+const logger = createLogger('nightController');
+
+const MIN_LOGGED_DURATION_MS = 10 * MINUTE_MS;
+/** The time without player events after which a return to the foreground counts as a relaunch. */
+const SUSPENSION_THRESHOLD_MS = MINUTE_MS;
+const BACKUP_RESULT_TIMEOUT_SEC = 5;
+const RETRY_INTERVAL_SEC = 60;
+
+export interface NightSnapshot extends AudioState {
+  openNight: Night | null;
+  /** True when the app returned too late to play the open night's alarm. */
+  isMissed: boolean;
+}
+
+const IDLE_SNAPSHOT: NightSnapshot = {
+  openNight: null,
+  isMissed: false,
+  isSleepSoundMuted: false,
+  hasAudioFailure: false,
+};
+
+/** Owns the open night. Its in-memory copy takes effect at once; no method waits for storage. */
+export class NightController {
+  private readonly emitter = createEmitter<NightSnapshot>();
+  readonly subscribe = this.emitter.subscribe;
+  private snapshot = IDLE_SNAPSHOT;
+  private session: NightSession | null = null;
+  private hasStoredRow = false;
+  /** Seconds since the backup was last requested. */
+  private secondCount = 0;
+
+  constructor(
+    private readonly context: EngineContext,
+    /** Called when the OS alarms must be reconciled with the open night. */
+    private readonly onBackupChange: () => void,
+  ) {}
+
+  getSnapshot(): NightSnapshot {
+    return this.snapshot;
+  }
+
+  /** Continues a night that an earlier process left open. */
+  resumeNight(night: Night): void {
+    this.hasStoredRow = true;
+    this.updateSnapshot({ openNight: night });
+    if (isNightExpired(night, this.getNow())) this.endNight(null);
+    else if (isAlarmMissed(night, this.getNow())) this.markMissed();
+    else this.startSession();
+  }
+
+  /** Starts a night, or a nap when napMinutes is set. Does nothing while one is open. */
+  startNight(napMinutes: NapMinutes | null): void {
+    if (this.snapshot.openNight) return;
+    const { services, getSettings } = this.context;
+    this.hasStoredRow = false;
+    this.replanNight(
+      createNight(services.system.createUuid(), getSettings(), napMinutes, this.getNow()),
+    );
+    this.startSession();
+  }
+
+  changeWakeTime(wakeTime: string): void {
+    const { openNight, isMissed } = this.snapshot;
+    if (openNight?.state !== 'sleeping' || isMissed) return;
+    const wakeAt = computeNextWakeAt(wakeTime, this.getNow());
+    this.replanNight(rescheduleNight(openNight, this.context.getSettings(), wakeAt));
+  }
+
+  snoozeAlarm(): void {
+    const { openNight, isMissed } = this.snapshot;
+    if (openNight?.state !== 'ringing' || isMissed) return;
+    this.replanNight(snoozeNight(openNight, this.getNow()));
+  }
+
+  /** Closes the open night as 'done' at upAt, or as 'abandoned' when upAt is null. */
+  endNight(upAt: Date | null): Night {
+    this.stopSession();
+    const closedNight = closeNight(this.requireNight(), upAt, this.getNow());
+    this.saveNight(closedNight);
+    this.updateSnapshot(IDLE_SNAPSHOT);
+    this.onBackupChange();
+    return closedNight;
+  }
+
+  cancelNight(): void {
+    if (!this.snapshot.openNight) return;
+    const night = this.endNight(null);
+    if (this.getNow().getTime() - night.goodNightAt.getTime() >= MIN_LOGGED_DURATION_MS) return;
+    logger.logRejection(
+      `Deleting night ${night.id} failed`,
+      deleteNightWithoutClips(this.context, night.id),
+    );
+  }
+
+  updateNight(changes: Partial<Night>): void {
+    const previousNight = this.requireNight();
+    const night = { ...previousNight, ...changes };
+    this.updateSnapshot({ openNight: night });
+    // The row follows its backup, so that a crash can leave an extra alarm but never a missing one.
+    if (night.backupState !== 'pending') this.saveNight(night);
+    if (night.backupState === 'cancelled' && previousNight.backupState !== 'cancelled') {
+      this.onBackupChange();
+    }
+  }
+
+  applySettings(): void {
+    this.session?.applyChanges();
+  }
+
+  unmuteSleepSound(): void {
+    this.session?.setSleepSoundMuted(false);
+  }
+
+  handleForeground(): void {
+    const night = this.snapshot.openNight;
+    if (!night) return;
+    const now = this.getNow();
+    const silenceMs = now.getTime() - (this.session?.getLastPlayerEventMs() ?? now.getTime());
+    if (isNightExpired(night, now)) this.endNight(null);
+    else if (silenceMs > SUSPENSION_THRESHOLD_MS && isAlarmMissed(night, now)) this.markMissed();
+    else this.session?.applyChanges();
+  }
+
+  private handleSecond(now: Date): void {
+    const night = this.requireNight();
+    this.secondCount += 1;
+    if (isNightExpired(night, now)) {
+      this.endNight(null);
+    } else if (night.backupState === 'pending' && this.secondCount > BACKUP_RESULT_TIMEOUT_SEC) {
+      this.updateNight({ backupState: 'failed' });
+    } else if (this.secondCount % RETRY_INTERVAL_SEC === 0) {
+      this.context.writer.retryFailedWrites();
+      if (night.backupState === 'failed') this.onBackupChange();
+    }
+  }
+
+  private replanNight(night: Night): void {
+    this.secondCount = 0;
+    this.updateSnapshot({ openNight: night });
+    this.onBackupChange();
+    this.session?.applyChanges();
+  }
+
+  private markMissed(): void {
+    this.stopSession();
+    this.updateSnapshot({ isMissed: true });
+    this.updateNight({ backupFired: hasBackupFired(this.requireNight(), this.getNow()) });
+  }
+
+  private startSession(): void {
+    this.session = createNightSession(this.context, {
+      getNight: () => this.requireNight(),
+      updateNight: (changes) => this.updateNight(changes),
+      onAudioStateChange: (audioState) => this.updateSnapshot(audioState),
+      onSecond: (now) => this.handleSecond(now),
+    });
+    this.session.applyChanges();
+  }
+
+  private stopSession(): void {
+    this.session?.stop();
+    this.session = null;
+  }
+
+  private saveNight(night: Night): void {
+    storeNight(this.context, night, !this.hasStoredRow);
+    this.hasStoredRow = true;
+  }
+
+  private updateSnapshot(changes: Partial<NightSnapshot>): void {
+    this.snapshot = { ...this.snapshot, ...changes };
+    this.emitter.emit(this.snapshot);
+  }
+
+  private requireNight(): Night {
+    if (!this.snapshot.openNight) throw new Error('openNight is null');
+    return this.snapshot.openNight;
+  }
+
+  private getNow(): Date {
+    return this.context.services.clock.getNow();
+  }
+}

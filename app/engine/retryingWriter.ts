@@ -1,0 +1,54 @@
+import { createEmitter } from 'app/emitter';
+import { createLogger } from 'app/logger';
+import type { Unsubscribe } from 'app/services/subscription';
+
+const logger = createLogger('retryingWriter');
+
+type WriteOperation = () => Promise<void>;
+
+/** Persists state whose in-memory copy is already in effect, and keeps failed writes for a retry. */
+export interface RetryingWriter {
+  /** Resolves to whether operation succeeded. A later write with the same key supersedes it. */
+  runWrite: (key: string, operation: WriteOperation) => Promise<boolean>;
+  retryFailedWrites: () => void;
+  discardFailedWrites: () => void;
+  /** After each write, reports whether any write awaits a retry. */
+  subscribe: (listener: (hasFailure: boolean) => void) => Unsubscribe;
+}
+
+export function createRetryingWriter(): RetryingWriter {
+  const emitter = createEmitter<boolean>();
+  const latestOperations = new Map<string, WriteOperation>();
+  const failedKeys = new Set<string>();
+
+  async function runWrite(key: string, operation: WriteOperation): Promise<boolean> {
+    latestOperations.set(key, operation);
+    try {
+      await operation();
+      failedKeys.delete(key);
+      if (latestOperations.get(key) === operation) latestOperations.delete(key);
+      return true;
+    } catch (error) {
+      logger.logError(`Write of ${key} failed`, error);
+      failedKeys.add(key);
+      return false;
+    } finally {
+      emitter.emit(failedKeys.size > 0);
+    }
+  }
+
+  return {
+    runWrite,
+    subscribe: emitter.subscribe,
+    retryFailedWrites: () => {
+      for (const [key, operation] of latestOperations) {
+        if (failedKeys.has(key)) void runWrite(key, operation);
+      }
+    },
+    discardFailedWrites: () => {
+      latestOperations.clear();
+      failedKeys.clear();
+      emitter.emit(false);
+    },
+  };
+}
