@@ -1,0 +1,71 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { openDatabase } from 'app/db/database';
+import { createLogger } from 'app/logger';
+import type { Services } from 'app/services/services';
+
+import { createAppRuntime, type AppRuntime } from './appRuntime';
+import { createLocaleStore, type LocaleState } from './localeStore';
+
+const logger = createLogger('launchStore');
+
+export interface LaunchState {
+  localeStore: StoreApi<LocaleState>;
+  /** null until the database is open. */
+  runtime: AppRuntime | null;
+  isLaunching: boolean;
+  hasFailed: boolean;
+  retryLaunch: () => Promise<void>;
+  /** Deletes a database that cannot be opened, with its clips, and launches again. */
+  eraseDatabase: () => Promise<void>;
+}
+
+async function openRuntime(services: Services, { translator }: LocaleState): Promise<AppRuntime> {
+  const database = await openDatabase(services.sqlStorage);
+  try {
+    return await createAppRuntime(services, database, translator.t);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
+function createLaunchStore(services: Services): StoreApi<LaunchState> {
+  const localeStore = createLocaleStore(services);
+
+  async function launchApp({ shouldErase }: { shouldErase: boolean }): Promise<void> {
+    if (store.getState().isLaunching || store.getState().runtime) return;
+    store.setState({ isLaunching: true });
+    try {
+      if (shouldErase) {
+        await services.sqlStorage.deleteDatabase();
+        await services.clipStorage.deleteAllFiles();
+      }
+      const runtime = await openRuntime(services, localeStore.getState());
+      store.setState({ runtime, isLaunching: false, hasFailed: false });
+    } catch (error) {
+      logger.logError('Launch failed', error);
+      store.setState({ isLaunching: false, hasFailed: true });
+    }
+  }
+
+  const store = createStore<LaunchState>(() => ({
+    localeStore,
+    runtime: null,
+    isLaunching: false,
+    hasFailed: false,
+    retryLaunch: () => launchApp({ shouldErase: false }),
+    eraseDatabase: () => launchApp({ shouldErase: true }),
+  }));
+  void launchApp({ shouldErase: false });
+  return store;
+}
+
+const launchStores = new WeakMap<Services, StoreApi<LaunchState>>();
+
+/** Launches once per process: Android can unmount React and mount it again during a night. */
+export function getLaunchStore(services: Services): StoreApi<LaunchState> {
+  const store = launchStores.get(services) ?? createLaunchStore(services);
+  launchStores.set(services, store);
+  return store;
+}

@@ -1,0 +1,50 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { NapMinutes, Night } from 'app/domain/night';
+import type { Engine } from 'app/engine/engine';
+import type { NightSnapshot } from 'app/engine/nightController';
+
+/** The screens that follow "I'm up", in order. 'player' is optional. */
+export type MorningStep = 'choice' | 'player' | 'summary';
+
+export interface NightState extends NightSnapshot {
+  /** The night that "I'm up" has just closed, until the user leaves its summary. */
+  morning: { night: Night; step: MorningStep } | null;
+  /** True while a database write has failed and awaits its retry. */
+  hasWriteFailure: boolean;
+  startNight: (napMinutes: NapMinutes | null) => void;
+  changeWakeTime: (wakeTime: string) => void;
+  unmuteSleepSound: () => void;
+  snoozeAlarm: () => void;
+  /** upAt defaults to the current time. */
+  completeNight: (upAt?: Date) => void;
+  cancelNight: () => void;
+  showMorningStep: (step: MorningStep) => void;
+  closeMorning: () => void;
+}
+
+export function createNightStore(engine: Engine, stopPlayback: () => void): StoreApi<NightState> {
+  const { nightController } = engine;
+  const store = createStore<NightState>((set, get) => ({
+    ...nightController.getSnapshot(),
+    morning: null,
+    hasWriteFailure: false,
+    startNight: (napMinutes) => {
+      stopPlayback();
+      nightController.startNight(napMinutes);
+    },
+    changeWakeTime: (wakeTime) => nightController.changeWakeTime(wakeTime),
+    unmuteSleepSound: () => nightController.unmuteSleepSound(),
+    snoozeAlarm: () => nightController.snoozeAlarm(),
+    completeNight: (upAt) => {
+      const wasSinging = get().openNight?.state === 'ringing' && !get().isMissed;
+      const night = engine.completeNight(upAt);
+      if (night) set({ morning: { night, step: wasSinging ? 'choice' : 'summary' } });
+    },
+    cancelNight: () => nightController.cancelNight(),
+    showMorningStep: (step) => set(({ morning }) => ({ morning: morning && { ...morning, step } })),
+    closeMorning: () => set({ morning: null }),
+  }));
+  nightController.subscribe((snapshot) => store.setState(snapshot));
+  return store;
+}
