@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { G, Text as SvgText } from 'react-native-svg';
+
+import { computePolarPoint } from 'app/domain/polar';
+import { useLocale } from 'app/stores/hooks';
+import { fontFamilies } from 'app/theme/typography';
+
+const LABELLED_HOURS = [0, 3, 6, 9, 12, 15, 18, 21];
+const FONT_SIZE = 12;
+
+/** The hour figures of a 24-hour ring, as an SVG group around the origin. */
+export function HourLabels({ radius, color }: { radius: number; color: string }): ReactElement {
+  const uses24HourClock = useLocale((state) => state.uses24HourClock);
+  return (
+    <G>
+      {LABELLED_HOURS.map((hour) => {
+        const { x, y } = computePolarPoint(hour / 24, radius);
+        return (
+          <SvgText
+            key={hour}
+            x={x}
+            y={y + FONT_SIZE * 0.35}
+            fill={color}
+            fontFamily={fontFamilies.figure}
+            fontSize={FONT_SIZE}
+            textAnchor="middle"
+          >
+            {String(uses24HourClock ? hour : hour % 12 || 12)}
+          </SvgText>
+        );
+      })}
+    </G>
+  );
+}

@@ -1,0 +1,145 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { getAlarmSubject, type Alarm } from 'app/domain/alarm';
+import { addLocalDays, getLocalDate, type LocalDate } from 'app/domain/localDate';
+import { listSkippedDates, planWeekdayAlarms } from 'app/domain/weekdayAlarms';
+import { useAlarmStore, useFormatters } from 'app/stores/hooks';
+import { useTaskRunner } from 'app/stores/useTaskRunner';
+import { useWeekdayAlarmInputs } from 'app/stores/useWeekdayAlarmInputs';
+import { sharedStyles } from 'app/theme/sharedStyles';
+
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface StatusRowProps extends Pick<ViewProps, 'style'> {
+  title: string;
+  note?: string;
+  isFailure?: boolean;
+  actions: { label: string; accessibilityLabel?: string; onPress: () => void }[];
+}
+
+/** The next backup alarm with Skip and Undo. It renders nothing when there is none. */
+export function NextAlarmRow({ style }: Pick<ViewProps, 'style'>): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormatters();
+  const navigation = useNavigation();
+  const runTask = useTaskRunner();
+  const alarms = useAlarmStore((state) => state);
+  const inputs = useWeekdayAlarmInputs();
+  const [nextAlarm] = planWeekdayAlarms(inputs, 1);
+  const { orphanAlarm } = alarms;
+
+  function formatDay(date: LocalDate): string {
+    const isWithinWeek = date < addLocalDays(getLocalDate(inputs.now), 7);
+    return formatDate(date, isWithinWeek ? 'weekdayShort' : 'dayMonthShort');
+  }
+
+  function formatAlarm({ fireAt }: Alarm): string {
+    return t('nextAlarm.scheduled', {
+      day: formatDay(getLocalDate(fireAt)),
+      time: formatTime(fireAt),
+    });
+  }
+
+  if (orphanAlarm && orphanAlarm.fireAt > inputs.now) {
+    const onPress = (): void => runTask(alarms.stopAlarm(orphanAlarm));
+    return (
+      <StatusRow
+        style={style}
+        title={formatAlarm(orphanAlarm)}
+        actions={[{ label: t('nextAlarm.turnOff'), onPress }]}
+      />
+    );
+  }
+  if (!nextAlarm) return null;
+  if (alarms.hasWeekdayAlarmFailure) {
+    const onPress = (): void => navigation.navigate('AlarmCheck');
+    return (
+      <StatusRow
+        style={style}
+        isFailure
+        title={t('nextAlarm.notScheduled')}
+        actions={[{ label: t('nextAlarm.check'), onPress }]}
+      />
+    );
+  }
+
+  const nextDate = getAlarmSubject(nextAlarm);
+  const skipAction = {
+    label: t('nextAlarm.skip'),
+    accessibilityLabel: t('nextAlarm.skipLabel', { date: formatDate(nextDate, 'weekdayDayMonth') }),
+    onPress: () => alarms.dismissWeekdayAlarm(nextDate),
+  };
+  const skippedDate = listSkippedDates(inputs).findLast((date) => date < nextDate);
+  if (!skippedDate)
+    return <StatusRow style={style} title={formatAlarm(nextAlarm)} actions={[skipAction]} />;
+
+  const undoAction = {
+    label: t('nextAlarm.undo'),
+    accessibilityLabel: t('nextAlarm.undoLabel', {
+      date: formatDate(skippedDate, 'weekdayDayMonth'),
+    }),
+    onPress: () => alarms.restoreWeekdayAlarm(skippedDate),
+  };
+  // Undo takes Skip's position, so that a double tap cannot skip a second day unnoticed.
+  return (
+    <StatusRow
+      style={style}
+      title={formatAlarm(nextAlarm)}
+      note={t('nextAlarm.skipped', { day: formatDay(skippedDate) })}
+      actions={[skipAction, undoAction]}
+    />
+  );
+}
+
+function StatusRow({
+  title,
+  note,
+  isFailure = false,
+  actions,
+  style,
+}: StatusRowProps): ReactElement {
+  return (
+    <View style={[styles.row, style]}>
+      <View accessible style={styles.status}>
+        <Icon
+          name={isFailure ? 'shield-off' : 'shield'}
+          size={15}
+          color={isFailure ? 'danger' : 'textMuted'}
+        />
+        <View style={sharedStyles.shrink}>
+          <Text size={14} color={isFailure ? 'danger' : 'textOnSky'}>
+            {title}
+          </Text>
+          {note !== undefined && (
+            <Text size={12} color="textMuted">
+              {note}
+            </Text>
+          )}
+        </View>
+      </View>
+      <View style={styles.actions}>
+        {actions.map((action) => (
+          <Button key={action.label} variant="text" {...action} style={styles.action} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  status: { ...sharedStyles.row, flexShrink: 1, gap: 8, paddingVertical: 4 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+  },
+  action: { paddingHorizontal: 8 },
+});

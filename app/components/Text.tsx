@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useLocale } from 'app/stores/hooks';
+import type { ColorName } from 'app/theme/colors';
+import { usePalette } from 'app/theme/palette';
+import { textVariants, type TextVariant, type TextVariantStyle } from 'app/theme/typography';
+
+const MAX_FONT_SCALE = 2;
+/** Text that is already large scales only up to this size. */
+const MAX_SCALED_FONT_SIZE = 44;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Overrides the variant's font size, and scales its line height to match. */
+  size?: number;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  size,
+  style,
+  ...nativeProps
+}: TextProps): ReactElement {
+  const palette = usePalette();
+  // The bundled serif has no Hangul, and its Han glyphs have Japanese forms.
+  const hasSerifGlyphs = useLocale(({ language }) => language !== 'ko' && language !== 'zh-Hant');
+  const variantStyle: TextVariantStyle = textVariants[variant];
+  const fontSize = size ?? variantStyle.fontSize;
+  const textStyle = {
+    ...variantStyle,
+    fontFamily: variant === 'heading' && !hasSerifGlyphs ? undefined : variantStyle.fontFamily,
+    fontSize,
+    lineHeight: Math.round((variantStyle.lineHeight * fontSize) / variantStyle.fontSize),
+    color: palette[color],
+    textAlign: align,
+  };
+  return (
+    <NativeText
+      maxFontSizeMultiplier={Math.max(1, Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / fontSize))}
+      lineBreakStrategyIOS="hangul-word"
+      style={[textStyle, style]}
+      {...nativeProps}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { parseTimeInput, type DayPeriod } from 'app/domain/timeInput';
+import { MINUTES_PER_DAY } from 'app/domain/units';
+import { useFormatters, useLocale } from 'app/stores/hooks';
+import { fontFamilies } from 'app/theme/typography';
+
+import { Button } from './Button';
+import { SegmentedControl } from './SegmentedControl';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { TextField } from './TextField';
+
+interface TimeFormProps {
+  initialMinutesOfDay: number;
+  /** Returns a sentence that confirms what the typed time means. */
+  describeTime?: (minutesOfDay: number) => string;
+  /** Returns the message for a well-formed time that cannot be accepted. */
+  validateTime?: (minutesOfDay: number) => string | undefined;
+  onSubmit: (minutesOfDay: number) => void;
+  /** Also called after onSubmit. */
+  onClose: () => void;
+}
+
+interface TimeSheetProps extends TimeFormProps {
+  title: string;
+  description?: string;
+}
+
+/** A sheet in which the user types a time of day. */
+export function TimeSheet({ title, description, ...formProps }: TimeSheetProps): ReactElement {
+  return (
+    <Sheet title={title} description={description} onClose={formProps.onClose}>
+      <TimeForm {...formProps} />
+    </Sheet>
+  );
+}
+
+function TimeForm({
+  initialMinutesOfDay,
+  describeTime,
+  validateTime,
+  onSubmit,
+  onClose,
+}: TimeFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { getTimeParts } = useFormatters();
+  const uses24HourClock = useLocale((state) => state.uses24HourClock);
+  const [text, setText] = useState(getTimeParts(initialMinutesOfDay).digits);
+  const [period, setPeriod] = useState<DayPeriod>(
+    initialMinutesOfDay < MINUTES_PER_DAY / 2 ? 'am' : 'pm',
+  );
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const result = parseTimeInput(text, uses24HourClock ? null : period);
+
+  function handleChangeText(newText: string): void {
+    setText(newText);
+    setErrorMessage(undefined);
+  }
+
+  function handleSubmit(): void {
+    if ('error' in result) return setErrorMessage(t(`timeEntry.errors.${result.error}`));
+    const validationMessage = validateTime?.(result.minutesOfDay);
+    if (validationMessage !== undefined) return setErrorMessage(validationMessage);
+    onSubmit(result.minutesOfDay);
+    onClose();
+  }
+
+  return (
+    <>
+      <TextField
+        inputComponent={BottomSheetTextInput}
+        label={t('timeEntry.label')}
+        value={text}
+        errorMessage={errorMessage}
+        inputMode="decimal"
+        autoFocus
+        selectTextOnFocus
+        submitBehavior="submit"
+        onChangeText={handleChangeText}
+        onSubmitEditing={handleSubmit}
+        style={styles.input}
+      />
+      {!uses24HourClock && (
+        <SegmentedControl
+          label={t('timeEntry.period')}
+          trackColor="background"
+          options={[
+            { value: 'am', label: t('format.am') },
+            { value: 'pm', label: t('format.pm') },
+          ]}
+          selectedValue={period}
+          onChange={setPeriod}
+        />
+      )}
+      {describeTime && errorMessage === undefined && (
+        <Text size={14} color="textMuted" align="center">
+          {'error' in result ? t('timeEntry.errors.empty') : describeTime(result.minutesOfDay)}
+        </Text>
+      )}
+      <Button label={t('common.save')} onPress={handleSubmit} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { fontFamily: fontFamilies.figureLight, fontSize: 40, textAlign: 'center' },
+});
