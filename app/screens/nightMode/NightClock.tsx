@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ClockText } from 'app/components/ClockText';
+import { CurrentMoon } from 'app/components/CurrentMoon';
+import { Icon } from 'app/components/Icon';
+import { Text } from 'app/components/Text';
+import { Touchable } from 'app/components/Touchable';
+import type { Night } from 'app/domain/night';
+import { computeWarblerDueAt } from 'app/domain/nightTimeline';
+import { getMinutesOfDay } from 'app/domain/timeOfDay';
+import { MINUTE_MS } from 'app/domain/units';
+import { useFormatters } from 'app/stores/hooks';
+import { useNow } from 'app/stores/useNow';
+import { colors } from 'app/theme/colors';
+import { layout } from 'app/theme/layout';
+import { sharedStyles } from 'app/theme/sharedStyles';
+
+export function NightClock({
+  night,
+  onChangeTime,
+}: {
+  night: Night;
+  onChangeTime: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const now = useNow(MINUTE_MS);
+  const isShort = useWindowDimensions().height < layout.shortBreakpoint;
+  const wakeText = t('nightMode.birdsBeginAt', { time: formatTime(night.wakeAt) });
+  const warblerText = t('schedule.warblerAt', { time: formatTime(computeWarblerDueAt(night)) });
+  const schedule = (
+    <View style={styles.schedule}>
+      <View style={styles.wakeRow}>
+        <Icon name="feather" size={16} color="nightText" />
+        <Text size={16} color="nightText" align="center" style={sharedStyles.shrink}>
+          {wakeText}
+        </Text>
+        {!night.isNap && <Icon name="chevron-right" size={16} color="nightText" />}
+      </View>
+      <Text variant="caption" color="nightText">
+        {warblerText}
+      </Text>
+    </View>
+  );
+
+  return (
+    <View style={sharedStyles.center}>
+      <CurrentMoon size={40} litColor={colors.nightClock} shadowColor={colors.nightSurface} />
+      <ClockText minutesOfDay={getMinutesOfDay(now)} size={isShort ? 72 : 88} color="nightClock" />
+      {night.isNap ? (
+        schedule
+      ) : (
+        <Touchable
+          aria-label={[wakeText, warblerText, t('nightMode.changeTime')].join(', ')}
+          onPress={onChangeTime}
+          style={styles.scheduleButton}
+        >
+          {schedule}
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scheduleButton: { maxWidth: '100%' },
+  schedule: { alignItems: 'center', maxWidth: '100%', gap: 2, paddingVertical: 4 },
+  wakeRow: { ...sharedStyles.row, gap: 8, maxWidth: '100%' },
+});

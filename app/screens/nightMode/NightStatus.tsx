@@ -1,0 +1,136 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CONDITION_ICONS, useConditionTitle } from 'app/components/ConditionCallout';
+import { Icon, type IconName } from 'app/components/Icon';
+import { SLEEP_SOUND_ICONS } from 'app/components/sound/soundIcons';
+import { Text } from 'app/components/Text';
+import { Touchable } from 'app/components/Touchable';
+import { getAlarmReadiness, type ConditionName } from 'app/domain/deviceConditions';
+import type { Night } from 'app/domain/night';
+import { useAlarmStore, useFormatters, useNightStore } from 'app/stores/hooks';
+import { useDeviceConditions } from 'app/stores/useDeviceConditions';
+import { useTaskRunner } from 'app/stores/useTaskRunner';
+import { layout } from 'app/theme/layout';
+import { sharedStyles } from 'app/theme/sharedStyles';
+
+/** Silent mode is left out, because iOS reports it falsely during capture. */
+const SHOWN_CONDITIONS: ConditionName[] = ['volumeMuted', 'volumeLow', 'batteryLow', 'notCharging'];
+
+export function NightStatus({ night }: { night: Night }): ReactElement {
+  const { t } = useTranslation();
+  const conditions = useDeviceConditions();
+  const getConditionTitle = useConditionTitle();
+  const hasAudioFailure = useNightStore((state) => state.hasAudioFailure);
+  const hasWriteFailure = useNightStore((state) => state.hasWriteFailure);
+  const isRecording = night.captureState === 'recording';
+  return (
+    <View style={styles.list}>
+      <SleepSoundLine night={night} />
+      <BackupLine night={night} isPermitted={conditions?.notificationPermission === 'granted'} />
+      {night.captureState !== 'off' && (
+        <StatusLine
+          icon={isRecording ? 'mic' : 'mic-off'}
+          text={t(isRecording ? 'nightMode.listening' : 'nightMode.notListening')}
+        />
+      )}
+      {conditions &&
+        getAlarmReadiness(conditions)
+          .filter((name) => SHOWN_CONDITIONS.includes(name))
+          .map((name) => (
+            <StatusLine
+              key={name}
+              icon={CONDITION_ICONS[name].icon}
+              text={getConditionTitle(name, conditions)}
+              isWarning={name !== 'notCharging'}
+            />
+          ))}
+      {hasAudioFailure && (
+        <StatusLine isWarning icon="volume-x" text={t('nightMode.audioFailure')} />
+      )}
+      {hasWriteFailure && (
+        <StatusLine isWarning icon="hard-drive" text={t('nightMode.writeFailure')} />
+      )}
+    </View>
+  );
+}
+
+function SleepSoundLine({ night }: { night: Night }): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const isMuted = useNightStore((state) => state.isSleepSoundMuted);
+  const unmuteSleepSound = useNightStore((state) => state.unmuteSleepSound);
+  const soundName = t(`sounds.${night.sleepSound}`);
+  if (isMuted)
+    return (
+      <StatusLine
+        icon="play"
+        text={t('nightMode.sleepSoundPaused', { soundName })}
+        onPress={unmuteSleepSound}
+      />
+    );
+  const endAt = night.sleepSoundEndAt;
+  const text = endAt
+    ? t('nightMode.sleepSoundUntil', { soundName, time: formatTime(endAt) })
+    : soundName;
+  return <StatusLine icon={SLEEP_SOUND_ICONS[night.sleepSound]} text={text} />;
+}
+
+function BackupLine({ night, isPermitted }: { night: Night; isPermitted: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const runTask = useTaskRunner();
+  const requestAlarmPermission = useAlarmStore((state) => state.requestAlarmPermission);
+  if (night.backupState === 'scheduled') {
+    return (
+      <StatusLine
+        icon="shield"
+        text={t('nightMode.backup.scheduled', { time: formatTime(night.backupAt) })}
+      />
+    );
+  }
+  if (night.backupState === 'pending')
+    return <StatusLine icon="shield-off" text={t('nightMode.backup.pending')} />;
+  if (isPermitted)
+    return <StatusLine isWarning icon="shield-off" text={t('nightMode.backup.failed')} />;
+  return (
+    <StatusLine
+      isWarning
+      icon="shield-off"
+      text={t('nightMode.backup.notPermitted')}
+      onPress={() => runTask(requestAlarmPermission())}
+    />
+  );
+}
+
+interface StatusLineProps {
+  icon: IconName;
+  text: string;
+  isWarning?: boolean;
+  onPress?: () => void;
+}
+
+function StatusLine({ icon, text, isWarning = false, onPress }: StatusLineProps): ReactElement {
+  const color = isWarning ? 'danger' : 'nightText';
+  const line = (
+    <View style={styles.line}>
+      <Icon name={icon} size={16} color={color} />
+      <Text size={14} color={color} style={sharedStyles.shrink}>
+        {text}
+      </Text>
+    </View>
+  );
+  if (!onPress) return line;
+  return (
+    <Touchable aria-label={text} onPress={onPress} style={styles.touchTarget}>
+      {line}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { alignSelf: 'center', maxWidth: '100%' },
+  line: { ...sharedStyles.row, gap: 10, paddingVertical: 5 },
+  touchTarget: { justifyContent: 'center', minHeight: layout.minTouchSize },
+});
