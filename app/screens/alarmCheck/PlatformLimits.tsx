@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Callout, type CalloutProps } from 'app/components/Callout';
+import { RowCard } from 'app/components/Card';
+import { useServices } from 'app/stores/hooks';
+import { useTaskRunner } from 'app/stores/useTaskRunner';
+
+const LIMITS = {
+  ios: [
+    { name: 'iosSilent', icon: 'bell-off' },
+    { name: 'iosFocus', icon: 'moon' },
+    { name: 'iosRepeat', icon: 'repeat' },
+  ],
+  android: [
+    { name: 'androidDoNotDisturb', icon: 'moon' },
+    { name: 'androidBattery', icon: 'battery' },
+    { name: 'androidRestart', icon: 'power' },
+    { name: 'androidShade', icon: 'chevrons-down' },
+    { name: 'androidTravel', icon: 'globe' },
+  ],
+} as const;
+
+/** The limits of the backup alarm that the app can neither read nor change. */
+export function PlatformLimits(): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  const runTask = useTaskRunner();
+  const actions: Record<string, CalloutProps['action']> = {
+    iosFocus: {
+      label: t('common.openSettings'),
+      onPress: () => runTask(system.openSettings('app')),
+    },
+    androidDoNotDisturb: {
+      label: t('conditions.openSoundSettings'),
+      onPress: () => runTask(system.openSettings('sound')),
+    },
+    androidBattery: {
+      label: t('alarmCheck.limits.androidBattery.action'),
+      onPress: () => runTask(system.openSettings('batteryOptimization')),
+    },
+  };
+  return (
+    <RowCard>
+      {LIMITS[system.platform].map(({ name, icon }) => (
+        <Callout
+          key={name}
+          icon={icon}
+          iconColor="textMuted"
+          title={t(`alarmCheck.limits.${name}.title`)}
+          description={t(`alarmCheck.limits.${name}.description`)}
+          action={actions[name]}
+        />
+      ))}
+    </RowCard>
+  );
+}
