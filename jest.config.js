@@ -1,4 +1,5 @@
-const ESM_PACKAGES = ['d3-', 'internmap', '@shopify/flash-list'];
+// These packages ship ES modules, or worklets that Babel must compile.
+const TRANSFORMED_PACKAGES = ['d3-', 'internmap', '@shopify/flash-list', '@gorhom'];
 
 const sharedConfig = {
   testEnvironment: '<rootDir>/dev/testing/TimeZoneEnvironment.js',
@@ -17,6 +18,8 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/app/**/*.test.tsx', '<rootDir>/app/native/**/*.test.ts'],
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     resolver: 'react-native-worklets/jest/resolver.js',
+    // Metro loads this entry too. The worklets of the CommonJS build capture all of React Native.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: [
       '<rootDir>/dev/testing/setupTests.ts',
@@ -24,7 +27,7 @@ function createPlatformProject(platform) {
     ],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
-      packagePattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
+      packagePattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
       ...otherPatterns,
     ],
   };
@@ -37,7 +40,7 @@ const nodeProject = {
   testPathIgnorePatterns: ['<rootDir>/app/native/'],
   moduleNameMapper: { '^(app|dev)/(.*)$': '<rootDir>/$1/$2' },
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setupTests.ts'],
-  transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}|expo/virtual))`],
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}|expo/virtual))`],
 };
 
 module.exports = {

@@ -10,6 +10,8 @@ export class FakeLocationProvider implements LocationProvider {
   permissionResponse: PermissionState = 'granted';
   /** null makes the fix unavailable. */
   coordinates: Coordinates | null = TOKYO;
+  /** Replace it to delay or reject the fix. */
+  waitForFix: () => Promise<void> = () => Promise.resolve();
 
   async requestPermission(): Promise<PermissionState> {
     if (this.permission === 'undetermined' || this.permission === 'denied') {
@@ -22,6 +24,7 @@ export class FakeLocationProvider implements LocationProvider {
     if (this.permission !== 'granted') {
       throw new Error(`permission must be 'granted', received '${this.permission}'`);
     }
+    await this.waitForFix();
     return this.coordinates;
   }
 }

@@ -33,6 +33,8 @@ type SeedAudio = Omit<ClipAudio, 'startedAt'>;
 const ROOM_LEVEL_DB = -58;
 const LEADING_QUIET_MS = 1700;
 const TRAILING_QUIET_MS = 3000;
+const FIRST_CLIP_FRACTION = 0.432;
+const CLIP_SPACING_FRACTION = 0.193;
 const OLD_NIGHTS_PER_CLIP = 6;
 const INSERT_BATCH_SIZE = 500;
 
@@ -131,8 +133,13 @@ export async function seedClips(options: SeedClipsOptions): Promise<void> {
     .filter((night) => !night.isNap && night.state === 'done')
     .sort((first, second) => second.goodNightAt.getTime() - first.goodNightAt.getTime())
     .flatMap((night, nightIndex) =>
-      selectTemplates(night, nightIndex, now).map((template, index, templates) =>
-        writeClipFile(clipStorage, night, template, (index + 2) / (templates.length + 2)),
+      selectTemplates(night, nightIndex, now).map((template, index) =>
+        writeClipFile(
+          clipStorage,
+          night,
+          template,
+          FIRST_CLIP_FRACTION + index * CLIP_SPACING_FRACTION,
+        ),
       ),
     );
   await database.write(['clips'], async (orm) => {

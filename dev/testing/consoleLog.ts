@@ -1,5 +1,8 @@
 import { format } from 'node:util';
 
+/** The bottom sheet logs this because the test renderer creates no native views. */
+const TEST_RENDERER_WARNING = "Couldn't find the scrollable node handle id!";
+
 let messages: string[] = [];
 let isErrorLogAllowed = false;
 
@@ -9,7 +12,7 @@ export function captureConsoleLog(): void {
   isErrorLogAllowed = false;
   for (const level of ['error', 'warn'] as const) {
     jest.spyOn(console, level).mockImplementation((...values: unknown[]) => {
-      messages.push(format(...values));
+      if (values[0] !== TEST_RENDERER_WARNING) messages.push(format(...values));
     });
   }
 }

@@ -1,0 +1,95 @@
+import { openDatabase } from 'app/db/database';
+import { computeWarblerDueAt } from 'app/domain/nightTimeline';
+import { SECOND_MS } from 'app/domain/units';
+import type { Services } from 'app/services/services';
+import { getLaunchStore } from 'app/stores/launchStore';
+import { FakeDevice } from 'dev/fakes/FakeDevice';
+import { getScenario } from 'dev/seeds/scenarios';
+import { seedScenario } from 'dev/seeds/seedScenario';
+
+import { restoreDeviceState, saveDeviceState } from './deviceState';
+
+const CLOCK_INTERVAL_MS = 100;
+const RECOGNITION_DELAY_MS = 1500;
+const EVENT_LEAD_TIME_MS = 3 * SECOND_MS;
+
+type RealServices = Pick<Services, 'audioOutput' | 'sqlStorage' | 'flagStorage'>;
+
+declare global {
+  interface Window {
+    /** Set once the device is ready. The simulator panel and Playwright control it. */
+    previewDevice?: PreviewDevice;
+  }
+}
+
+/** The fakes, running in real time beside the real audio and SQLite. A reload is a relaunch. */
+export class PreviewDevice extends FakeDevice {
+  readonly services: Services;
+  isAppRunning = true;
+
+  constructor(realServices: RealServices) {
+    super('ios', new Date());
+    this.services = { ...(this as FakeDevice), ...realServices };
+    this.speech.waitForRecognizer = () =>
+      new Promise((resolve) => setTimeout(resolve, RECOGNITION_DELAY_MS));
+  }
+
+  /** Applies the URL parameters, then removes them so that a reload does not seed again. */
+  async startDevice(): Promise<void> {
+    const { scenario, now, language, platform, clock, closed, panel } = Object.fromEntries(
+      new URLSearchParams(location.search),
+    );
+    if (scenario) await this.loadScenario(scenario, now);
+    else restoreDeviceState(this);
+    if (language) this.localization.languageTags = [language];
+    if (clock) this.localization.uses24HourClock = clock === '24';
+    if (platform) this.system.platform = platform === 'android' ? 'android' : 'ios';
+    this.isAppRunning = closed === undefined;
+    history.replaceState(null, '', panel ? `?panel=${panel}` : location.pathname);
+    this.startClock();
+    window.addEventListener('pagehide', () => saveDeviceState(this));
+    window.previewDevice = this;
+  }
+
+  /** Moves the clock to just before the next ramp start, snooze end, warbler or backup alarm. */
+  jumpToNextEvent(): void {
+    const eventTimesMs = [...this.listNightEvents(), ...this.alarmScheduler.getPendingTimes()]
+      .map((at) => at.getTime() - EVENT_LEAD_TIME_MS)
+      .filter((timeMs) => timeMs > this.clock.nowMs);
+    if (eventTimesMs.length > 0) this.clock.setTime(Math.min(...eventTimesMs));
+  }
+
+  private listNightEvents(): Date[] {
+    if (!this.isAppRunning) return [];
+    const night = getLaunchStore(this.services).getState().runtime?.nightStore.getState().openNight;
+    return night ? [night.snoozeEndAt ?? night.wakeAt, computeWarblerDueAt(night)] : [];
+  }
+
+  private async loadScenario(name: string, nowOverride: string | undefined): Promise<void> {
+    const { sqlStorage, flagStorage } = this.services;
+    const scenario = getScenario(name);
+    this.clock.nowMs = new Date(nowOverride ?? scenario.now ?? Date.now()).getTime();
+    await flagStorage.writeFlags({ hasAskedCapture: scenario.settings !== undefined });
+    const database = await openDatabase(sqlStorage);
+    await database.reset();
+    await seedScenario(scenario, database, this);
+    await database.close();
+    if (scenario.isDatabaseUnreadable) {
+      this.services.sqlStorage = {
+        openConnection: () => Promise.reject(new Error('file is not a database')),
+        deleteDatabase: async () => {
+          this.services.sqlStorage = sqlStorage;
+        },
+      };
+    }
+  }
+
+  private startClock(): void {
+    let previousMs = Date.now();
+    setInterval(() => {
+      const elapsedMs = Date.now() - previousMs;
+      previousMs += elapsedMs;
+      this.clock.setTime(this.clock.nowMs + elapsedMs);
+    }, CLOCK_INTERVAL_MS);
+  }
+}

@@ -1,0 +1,47 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { resolveLocale } from 'app/domain/language';
+import { createTranslator, type Translate } from 'app/i18n/translator';
+
+type Role = Parameters<Page['getByRole']>[0];
+
+/** Drives the preview without its panel. The fakes are window.previewDevice in page.evaluate. */
+export class PreviewPage {
+  readonly t: Translate;
+
+  constructor(
+    readonly page: Page,
+    private readonly languageTag = 'en-GB',
+  ) {
+    this.t = createTranslator(resolveLocale([languageTag]).language).t;
+  }
+
+  async openScenario(scenario: string, parameters: Record<string, string> = {}) {
+    const query = { panel: 'off', scenario, language: this.languageTag, ...parameters };
+    await this.page.goto(`/?${new URLSearchParams(query)}`);
+    await this.page.getByRole('button').first().waitFor();
+  }
+
+  /** Returns the first control whose accessible name contains name. */
+  getControl(role: Role, name: string | RegExp): Locator {
+    return this.page.getByRole(role, { name }).first();
+  }
+
+  pressControl(role: Role, name: string | RegExp) {
+    return this.getControl(role, name).click();
+  }
+
+  pressButton(name: string | RegExp) {
+    return this.pressControl('button', name);
+  }
+
+  openTab(tab: 'clock' | 'log' | 'bookmarks' | 'settings') {
+    return this.pressControl('tab', this.t(`tabs.${tab}`));
+  }
+
+  async scrollBy(distance: number) {
+    const { width, height } = this.page.viewportSize();
+    await this.page.mouse.move(width / 2, height * 0.6);
+    await this.page.mouse.wheel(0, distance);
+  }
+}
