@@ -57,7 +57,12 @@ export function NightBookmarkCard({ night, onPress }: NightBookmarkCardProps): R
           ]}
         />
         <View>
-          <Moon size={44} moonPhase={bookmark.moonPhase} isMirrored={isMoonMirrored} />
+          <Moon
+            size={44}
+            moonPhase={bookmark.moonPhase}
+            isMirrored={isMoonMirrored}
+            shadowColor={colors.surfaceSelected}
+          />
         </View>
         <View style={sharedStyles.fill}>
           <Text variant="caption" color="accent">

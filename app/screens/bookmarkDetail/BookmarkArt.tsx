@@ -48,7 +48,12 @@ export function BookmarkArt({ season, moon, height }: BookmarkArtProps): ReactEl
       <Ridges ridgeColors={[...ridgeColors, colors.surface]} width={width} height={84 * scale} />
       {moon && (
         <View style={styles.moon}>
-          <Moon size={48 * scale} moonPhase={moon.moonPhase} isMirrored={isMoonMirrored} />
+          <Moon
+            size={48 * scale}
+            moonPhase={moon.moonPhase}
+            isMirrored={isMoonMirrored}
+            shadowColor={colors.surfaceSelected}
+          />
         </View>
       )}
       <View style={styles.texts}>

@@ -23,6 +23,7 @@ import { BookmarkText } from './BookmarkText';
 
 const MIN_ART_HEIGHT = 280;
 const MAX_ART_HEIGHT = 440;
+const MIN_SINGLE_COLUMN_HEIGHT = 700;
 
 export function BookmarkDetailScreen({
   route,
@@ -68,7 +69,7 @@ function BookmarkPager({
   const { formatDate } = useFormatters();
   const describeMoon = useMoonDescription();
   const { width, height } = useWindowDimensions();
-  const isWide = width > layout.wideBreakpoint;
+  const hasTwoColumns = width > layout.wideBreakpoint && height < MIN_SINGLE_COLUMN_HEIGHT;
   const artHeight = clampValue(Math.round(height / 2), MIN_ART_HEIGHT, MAX_ART_HEIGHT);
 
   const selectedIndex = bookmarks.findIndex(({ date }) => date === selectedDate);
@@ -100,13 +101,13 @@ function BookmarkPager({
   }
 
   return (
-    <View style={[styles.pager, isWide && styles.widePager]}>
+    <View style={[styles.pager, hasTwoColumns && styles.twoColumnPager]}>
       <View style={styles.artRow}>
         {hasMultipleDates && renderStepButton(-1)}
         <BookmarkArt season={season} moon={bookmark} height={artHeight} />
         {hasMultipleDates && renderStepButton(1)}
       </View>
-      <View style={isWide && sharedStyles.fill}>
+      <View style={hasTwoColumns ? sharedStyles.fill : sharedStyles.actionColumn}>
         <BookmarkText season={season} bookmark={bookmark} dateLabel={dateLabel} />
       </View>
     </View>
@@ -115,7 +116,7 @@ function BookmarkPager({
 
 const styles = StyleSheet.create({
   pager: { gap: 20, paddingTop: 10 },
-  widePager: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', paddingTop: 0 },
+  twoColumnPager: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', paddingTop: 0 },
   artRow: { ...sharedStyles.row, justifyContent: 'space-evenly' },
   stepButton: { borderRadius: layout.minTouchSize / 2, backgroundColor: colors.surface },
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { scaleLinear } from 'd3-scale';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -20,7 +21,8 @@ import { useFormatters, useLocale } from 'app/stores/hooks';
 import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
-const MAX_RING_SIZE = 114;
+/** Maps the window width to the diameter of the ring. */
+const getRingSize = scaleLinear([320, 390], [86, 114]).clamp(true);
 /** At font scale 1. With less room, the text wraps below the ring. */
 const MIN_TEXT_WIDTH = 136;
 
@@ -49,7 +51,7 @@ export const CollectionCard = memo(function CollectionCard({
   return (
     <Card style={styles.card}>
       <YearRing
-        size={Math.min(MAX_RING_SIZE, width * 0.3)}
+        size={getRingSize(width)}
         currentIndex={index}
         highlightedIndexes={latestBookmarks.map((bookmark) => bookmark.seasonIndex)}
         centerText={`${latestBookmarks.length}/${SEASON_COUNT}`}
@@ -89,6 +91,7 @@ const styles = StyleSheet.create({
     ...sharedStyles.row,
     gap: 1,
     minHeight: layout.minTouchSize,
+    paddingVertical: 12,
     marginTop: -4,
     marginBottom: -12,
   },
