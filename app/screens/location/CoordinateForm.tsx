@@ -21,10 +21,11 @@ const MIN_FIELD_WIDTH = 116;
 
 interface CoordinateFormProps {
   form: CoordinateFormState;
+  onEdit: () => void;
   onSubmit: (coordinates: Coordinates) => void;
 }
 
-export function CoordinateForm({ form, onSubmit }: CoordinateFormProps): ReactElement {
+export function CoordinateForm({ form, onEdit, onSubmit }: CoordinateFormProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { fontScale } = useWindowDimensions();
@@ -46,7 +47,10 @@ export function CoordinateForm({ form, onSubmit }: CoordinateFormProps): ReactEl
       keyboardType: KEYBOARD_TYPE,
       selectTextOnFocus: true,
       submitBehavior: 'submit',
-      onChangeText: (text) => form.changeText(field, text),
+      onChangeText: (text) => {
+        form.changeText(field, text);
+        onEdit();
+      },
     };
   }
 

@@ -51,6 +51,11 @@ export function LocationScreen(): ReactElement {
     if (coordinates) storeLocation(coordinates);
   }
 
+  function handleEdit(): void {
+    // A fix that arrived later would replace the text being typed.
+    if (status === 'pending') cancelRequest();
+  }
+
   return (
     <Screen title={t('location.title')} helpText={t('location.help')}>
       <Text color="textMuted" style={styles.introduction}>
@@ -65,7 +70,7 @@ export function LocationScreen(): ReactElement {
       {status !== 'idle' && status !== 'pending' && <LocationFailureCard failure={status} />}
 
       <SectionTitle title={t('location.formTitle')} />
-      <CoordinateForm form={form} onSubmit={storeLocation} />
+      <CoordinateForm form={form} onEdit={handleEdit} onSubmit={storeLocation} />
       {hasSaved && status === 'idle' && !form.isDirty && <SavedNotice />}
 
       {storedCoordinates ? (

@@ -18,6 +18,8 @@ import { fontFamilies } from 'app/theme/typography';
 const POINTS_PER_ARCMINUTE = 1.6;
 const SUN_RADIUS = 16 * POINTS_PER_ARCMINUTE;
 const HORIZON_Y = 76;
+const HALO_RADII = [1.5, 2.1, 2.7].map((factor) => factor * SUN_RADIUS);
+const APPARENT_SUN_Y = HORIZON_Y + SUN_RADIUS;
 const TRUE_SUN_Y = HORIZON_Y - HORIZON_ALTITUDE_DEG * 60 * POINTS_PER_ARCMINUTE;
 const WIDTH = 240;
 const HEIGHT = TRUE_SUN_Y + SUN_RADIUS + 2;
@@ -31,11 +33,25 @@ export function HorizonDiagram(): ReactElement {
   return (
     <Card accessible role="img" aria-label={t('sunMethod.diagram.label')} style={styles.card}>
       <View style={styles.sky}>
-        <Gradient stops={skies.dawn.gradientStops} />
+        <Gradient stops={skies.evening.gradientStops} />
+        <View>
+          <Svg width={WIDTH} height={HORIZON_Y}>
+            {HALO_RADII.map((radius) => (
+              <Circle
+                key={radius}
+                cx={CENTER_X}
+                cy={APPARENT_SUN_Y}
+                r={radius}
+                fill={colors.sun}
+                opacity={0.2}
+              />
+            ))}
+          </Svg>
+        </View>
       </View>
       <View style={sharedStyles.center}>
         <Svg width={WIDTH} height={HEIGHT}>
-          <Circle cx={CENTER_X} cy={HORIZON_Y + SUN_RADIUS} r={SUN_RADIUS} fill={colors.sun} />
+          <Circle cx={CENTER_X} cy={APPARENT_SUN_Y} r={SUN_RADIUS} fill={colors.sun} />
           <G fill="none" strokeWidth={1.5}>
             <Circle
               cx={CENTER_X}
@@ -88,8 +104,8 @@ function LegendItem({
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, overflow: 'hidden' },
-  sky: { position: 'absolute', top: 0, left: 0, right: 0, height: HORIZON_Y },
+  card: { padding: 0, borderWidth: 1, borderColor: colors.surface, overflow: 'hidden' },
+  sky: { position: 'absolute', top: 0, left: 0, right: 0, height: HORIZON_Y, alignItems: 'center' },
   legend: {
     ...sharedStyles.row,
     flexWrap: 'wrap',
