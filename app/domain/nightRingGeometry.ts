@@ -1,5 +1,3 @@
-import { scaleLinear } from 'd3-scale';
-
 import type { Night } from './night';
 import { filterTimesInBed, getNightEndAt } from './nightHistory';
 import { clampValue } from './range';
@@ -42,9 +40,9 @@ export function computeNightArc(night: Night): RingArc | null {
  */
 export function computeMarkerMinutes(night: Night, timesMs: number[]): number[] {
   const { startMinutes, endMinutes } = computeBedArc(night);
-  const minutesScale = scaleLinear(
-    [night.goodNightAt, getNightEndAt(night)],
-    [startMinutes, endMinutes],
+  const startMs = night.goodNightAt.getTime();
+  const durationMs = Math.max(1, getNightEndAt(night).getTime() - startMs);
+  return filterTimesInBed(night, timesMs).map(
+    (timeMs) => startMinutes + ((timeMs - startMs) / durationMs) * (endMinutes - startMinutes),
   );
-  return filterTimesInBed(night, timesMs).map((timeMs) => minutesScale(timeMs));
 }
