@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import { arc, lineRadial, pointRadial } from 'd3-shape';
+import { arc } from 'd3-shape';
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -11,6 +11,7 @@ import {
   FULL_RING_ARC,
   type RingArc,
 } from 'app/domain/nightRingGeometry';
+import { computePolarPoint, createTickPath } from 'app/domain/polar';
 import { MINUTES_PER_DAY } from 'app/domain/units';
 import { colors } from 'app/theme/colors';
 
@@ -29,32 +30,22 @@ const MIN_BED_ARC_MINUTES = 43;
 const ABANDONED_OPACITY = 0.35;
 
 /** Maps minutes since midnight to radians, clockwise from the top. */
-export const ringAngleScale = scaleLinear([0, MINUTES_PER_DAY], [0, 2 * Math.PI]);
+const angleScale = scaleLinear([0, MINUTES_PER_DAY], [0, 2 * Math.PI]);
 
-function createArcPath({ startMinutes, endMinutes }: RingArc, band: typeof NIGHT_BAND): string {
-  const angles = { startAngle: ringAngleScale(startMinutes), endAngle: ringAngleScale(endMinutes) };
+function createBandPath({ startMinutes, endMinutes }: RingArc, band: typeof NIGHT_BAND): string {
+  const angles = { startAngle: angleScale(startMinutes), endAngle: angleScale(endMinutes) };
   return arc().cornerRadius(band.cornerRadius)({ ...band, ...angles }) ?? '';
 }
 
 function createBedPath({ startMinutes, endMinutes }: RingArc): string {
   const paddingMinutes = Math.max(0, MIN_BED_ARC_MINUTES - (endMinutes - startMinutes)) / 2;
-  return createArcPath(
+  return createBandPath(
     { startMinutes: startMinutes - paddingMinutes, endMinutes: endMinutes + paddingMinutes },
     BED_BAND,
   );
 }
 
-const createRadialLinePath = lineRadial();
-
-function createTickPath(minutes: number): string | null {
-  const angle = ringAngleScale(minutes);
-  return createRadialLinePath([
-    [angle, TICK_BAND.innerRadius],
-    [angle, TICK_BAND.outerRadius],
-  ]);
-}
-
-const TRACK_PATH = createArcPath(FULL_RING_ARC, NIGHT_BAND);
+const TRACK_PATH = createBandPath(FULL_RING_ARC, NIGHT_BAND);
 
 interface NightRingProps {
   entry: NightEntry;
@@ -67,14 +58,16 @@ interface NightRingProps {
 export function NightRing({ entry, clipTimesMs = [], size }: NightRingProps): ReactElement {
   const { night, motionTimesMs } = entry;
   const nightArc = computeNightArc(night);
-  const tickPaths = computeMarkerMinutes(night, motionTimesMs).map(createTickPath);
+  const tickPaths = computeMarkerMinutes(night, motionTimesMs).map((minutes) =>
+    createTickPath(minutes / MINUTES_PER_DAY, TICK_BAND.innerRadius, TICK_BAND.outerRadius),
+  );
   const clipPoints = computeMarkerMinutes(night, clipTimesMs).map((minutes) =>
-    pointRadial(ringAngleScale(minutes), CLIP_MARKER_DISTANCE),
+    computePolarPoint(minutes / MINUTES_PER_DAY, CLIP_MARKER_DISTANCE),
   );
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-100 -100 200 200">
       <Path d={TRACK_PATH} fill={colors.surfaceRaised} />
-      {nightArc && <Path d={createArcPath(nightArc, NIGHT_BAND)} fill={colors.secondary} />}
+      {nightArc && <Path d={createBandPath(nightArc, NIGHT_BAND)} fill={colors.secondary} />}
       <Path
         d={createBedPath(computeBedArc(night))}
         fill={colors.accent}
@@ -88,7 +81,7 @@ export function NightRing({ entry, clipTimesMs = [], size }: NightRingProps): Re
           strokeLinecap="round"
         />
       )}
-      {clipPoints.map(([x, y], index) => (
+      {clipPoints.map(({ x, y }, index) => (
         <Circle key={index} cx={x} cy={y} r={CLIP_MARKER_RADIUS} fill={colors.onAccent} />
       ))}
     </Svg>

@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from 'app/components/Text';
 
-/** A chart has no room for larger labels. Its sheet shows the values at the full text size. */
-const MAX_FONT_SCALE = 1.2;
-export const CHART_LABEL_HEIGHT = 18;
+export const CHART_LABEL_HEIGHT = 15;
 
+/** Text of a fixed size. A chart's sheet shows the same values in text that scales. */
 export function ChartLabel(textProps: ComponentProps<typeof Text>): ReactElement {
-  return <Text size={11} color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE} {...textProps} />;
+  return <Text size={11} color="textMuted" allowFontScaling={false} {...textProps} />;
 }
 
 interface ValueAxisProps {

@@ -18,7 +18,11 @@ export function LogScreen(): ReactElement {
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('mornings');
   const [range, setRange] = useState<StatisticsRange>('month');
   return (
-    <Screen title={t('tabs.log')} helpText={t('log.help')} isScrollable={false}>
+    <Screen
+      title={t('tabs.log')}
+      helpText={t(section === 'mornings' ? 'log.help' : 'clips.help')}
+      isScrollable={false}
+    >
       <View style={styles.sections}>
         <SegmentedControl
           label={t('log.sections.label')}

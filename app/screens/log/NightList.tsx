@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Separator } from 'app/components/Card';
@@ -44,6 +44,7 @@ interface NightListProps {
 
 export function NightList({ entries, header, onEndReached }: NightListProps): ReactElement {
   const items = useMemo(() => createListItems(entries), [entries]);
+  const [hasScrolled, setHasScrolled] = useState(false);
   return (
     <FlashList
       data={items}
@@ -52,7 +53,9 @@ export function NightList({ entries, header, onEndReached }: NightListProps): Re
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       // Anchoring to the first row would scroll the charts away when their height changes.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={onEndReached}
+      onScroll={() => setHasScrolled(true)}
+      // A list without measured rows is always at its end, and would load the whole history.
+      onEndReached={hasScrolled ? onEndReached : undefined}
       onEndReachedThreshold={1}
       contentContainerStyle={styles.content}
     />

@@ -11,11 +11,11 @@ import { getMorningDate, getWakeOutcome, type NightEntry } from 'app/domain/nigh
 import { estimateSleepDuration } from 'app/domain/sleepEstimate';
 import { useFormatters } from 'app/stores/hooks';
 import { colors, type ColorName } from 'app/theme/colors';
-import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
 const RING_SIZE = 48;
-const MIN_TEXTS_WIDTH = 110;
+/** Below this window width at a font scale of 1, the time to get up moves into the details. */
+const MIN_TWO_COLUMN_WIDTH = 300;
 
 interface RowTexts {
   tags: { label: string; color: ColorName }[];
@@ -59,16 +59,18 @@ function useRowTexts({ night, motionTimesMs }: NightEntry): RowTexts {
 export const NightRow = memo(function NightRow({ entry }: { entry: NightEntry }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const { tags, details, timeToUp } = useRowTexts(entry);
   const { ringDescription } = useNightTexts(entry);
   const date = getMorningDate(entry.night);
+  const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH * fontScale;
+  const allDetails =
+    timeToUp === null ? details : [...details, t('log.row.timeToGetUp', { duration: timeToUp })];
   const accessibilityLabel = [
     formatDate(date, 'weekdayDayMonth'),
     ...tags.map((tag) => tag.label),
-    ...details,
-    ...(timeToUp === null ? [] : [t('log.row.timeToGetUp', { duration: timeToUp })]),
+    ...allDetails,
   ].join(', ');
 
   return (
@@ -79,49 +81,40 @@ export const NightRow = memo(function NightRow({ entry }: { entry: NightEntry })
       style={styles.row}
     >
       <NightRing entry={entry} size={RING_SIZE} />
-      <View style={styles.content}>
-        <View style={[styles.texts, { flexBasis: MIN_TEXTS_WIDTH * fontScale }]}>
-          <View style={styles.line}>
-            <Text variant="bodyStrong">{formatDate(date, 'weekdayDay')}</Text>
-            {tags.map(({ label, color }) => (
-              <View key={label} style={styles.tag}>
-                <Text variant="captionStrong" size={12} color={color}>
-                  {label}
-                </Text>
-              </View>
-            ))}
-          </View>
-          <View style={styles.line}>
-            {details.map((detail, index) => (
-              <Text key={index} variant="caption" color="textMuted" style={sharedStyles.shrink}>
-                {detail}
+      <View style={styles.texts}>
+        <View style={styles.line}>
+          <Text variant="bodyStrong">{formatDate(date, 'weekdayDayMonthShort')}</Text>
+          {tags.map(({ label, color }) => (
+            <View key={label} style={styles.tag}>
+              <Text variant="captionStrong" size={12} color={color}>
+                {label}
               </Text>
-            ))}
-          </View>
+            </View>
+          ))}
         </View>
-        {timeToUp !== null && (
-          <View style={styles.timeToUp}>
-            <Text variant="figure">{timeToUp}</Text>
-            <Text variant="caption" color="textMuted">
-              {t('log.row.toGetUp')}
+        <View style={styles.line}>
+          {(hasTwoColumns ? details : allDetails).map((detail, index) => (
+            <Text key={index} variant="caption" color="textMuted" style={sharedStyles.shrink}>
+              {detail}
             </Text>
-          </View>
-        )}
+          ))}
+        </View>
       </View>
+      {hasTwoColumns && timeToUp !== null && (
+        <View style={styles.timeToUp}>
+          <Text variant="figure">{timeToUp}</Text>
+          <Text variant="caption" color="textMuted" align="right">
+            {t('log.row.toGetUp')}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
   row: { ...sharedStyles.row, paddingVertical: 9, paddingHorizontal: 4 },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: layout.gap,
-  },
-  texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  texts: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
   tag: {
     flexShrink: 1,
@@ -130,5 +123,5 @@ const styles = StyleSheet.create({
     borderRadius: 10,
     backgroundColor: colors.surfaceRaised,
   },
-  timeToUp: { flexShrink: 1, alignItems: 'flex-end', gap: 1 },
+  timeToUp: { maxWidth: '28%', alignItems: 'flex-end', gap: 1 },
 });

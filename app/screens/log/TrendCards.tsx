@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { getCoordinates } from 'app/domain/coordinates';
 import { MINUTE_MS } from 'app/domain/units';
 import type { WakeStatistics } from 'app/domain/wakeStatistics';
-import { useFormatters, useSettings } from 'app/stores/hooks';
+import { useFormatters } from 'app/stores/hooks';
+import { useCoordinates } from 'app/stores/useCoordinates';
 import { layout } from 'app/theme/layout';
 
 import { EmptyTrendCard, TrendCard } from './TrendCard';
@@ -37,7 +37,7 @@ function SunriseCard({ statistics }: TrendCardsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const navigation = useNavigation();
-  const hasLocation = useSettings((settings) => getCoordinates(settings) !== null);
+  const coordinates = useCoordinates();
   const title = t('log.sunrise.title');
 
   function formatDifference(differenceMs: number): string {
@@ -58,7 +58,7 @@ function SunriseCard({ statistics }: TrendCardsProps): ReactElement {
       />
     );
   }
-  if (!hasLocation) {
+  if (!coordinates) {
     return (
       <EmptyTrendCard
         title={title}

@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, RowList } from 'app/components/Card';
 import { FigureRow } from 'app/components/FigureRow';
-import { Icon } from 'app/components/Icon';
+import { IconBadge } from 'app/components/IconBadge';
 import { Sheet } from 'app/components/Sheet';
 import { Text } from 'app/components/Text';
 import { Touchable } from 'app/components/Touchable';
 import type { WakeSoundAverage } from 'app/domain/wakeStatistics';
 import { useFormatters } from 'app/stores/hooks';
-import { colors } from 'app/theme/colors';
 import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
@@ -73,9 +72,7 @@ export function WakeSoundCard({ averages }: { averages: WakeSoundAverage[] }): R
 function SoundCardFrame({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <Card style={styles.card}>
-      <View style={styles.iconBackground}>
-        <Icon name="feather" size={18} color="success" />
-      </View>
+      <IconBadge icon="feather" size={40} color="success" />
       <View style={sharedStyles.fill}>
         <Text variant="caption" color="textMuted">
           {title}
@@ -88,11 +85,4 @@ function SoundCardFrame({ title, children }: { title: string; children: ReactNod
 
 const styles = StyleSheet.create({
   card: { ...sharedStyles.row, paddingVertical: layout.gap },
-  iconBackground: {
-    ...sharedStyles.center,
-    width: 40,
-    height: 40,
-    borderRadius: 20,
-    backgroundColor: colors.surfaceRaised,
-  },
 });

@@ -37,6 +37,7 @@ export function WeekdayCard({ statistics, rangeButton }: WeekdayCardProps): Reac
           ? t('log.weekdays.spread')
           : t('log.morningCount', { count: morningCount }),
     }));
+  const title = t('log.weekdays.title');
   const values = rows
     .map(({ label, value }) => t('nightFigures.labelledValue', { label, value }))
     .join('. ');
@@ -45,7 +46,7 @@ export function WeekdayCard({ statistics, rangeButton }: WeekdayCardProps): Reac
     <Card style={styles.card}>
       <View style={styles.header}>
         <Text role="heading" variant="bodyStrong" style={styles.title}>
-          {t('log.weekdays.title')}
+          {title}
         </Text>
         {rangeButton}
       </View>
@@ -55,7 +56,7 @@ export function WeekdayCard({ statistics, rangeButton }: WeekdayCardProps): Reac
         </Text>
       ) : (
         <Touchable
-          aria-label={t('log.weekdays.summary', { values })}
+          aria-label={t('log.weekdays.summary', { title, values })}
           accessibilityHint={t('log.showValues')}
           onPress={() => setIsSheetOpen(true)}
         >
@@ -64,7 +65,7 @@ export function WeekdayCard({ statistics, rangeButton }: WeekdayCardProps): Reac
       )}
       {isSheetOpen && (
         <Sheet
-          title={t('log.weekdays.title')}
+          title={title}
           description={t('log.weekdays.description')}
           onClose={() => setIsSheetOpen(false)}
         >
@@ -82,5 +83,5 @@ export function WeekdayCard({ statistics, rangeButton }: WeekdayCardProps): Reac
 const styles = StyleSheet.create({
   card: { paddingTop: 4, paddingBottom: 14 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: layout.gap },
-  title: { flexGrow: 1, flexShrink: 1, paddingVertical: 8 },
+  title: { flexGrow: 1, flexBasis: '55%', paddingVertical: 8 },
 });

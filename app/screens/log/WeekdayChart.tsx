@@ -15,9 +15,10 @@ import { CHART_LABEL_HEIGHT, ChartLabel, ValueAxis } from './ChartLabel';
 
 const PLOT_HEIGHT = 96;
 const DOT_RADIUS = 5;
-const PLOT_TOP = CHART_LABEL_HEIGHT + 2;
+const PLOT_TOP = CHART_LABEL_HEIGHT + DOT_RADIUS;
 const PLOT_BOTTOM = PLOT_HEIGHT - DOT_RADIUS;
 const MAX_WEEKDAY_LABEL_LENGTH = 4;
+const VALUE_WIDTH = 48;
 
 /** Draws a weekday's mean as a labelled dot on a stem, and times without a mean as hollow dots. */
 export function WeekdayChart({ wakeTimes }: { wakeTimes: WeekdayWakeTime[] }): ReactElement {
@@ -100,8 +101,6 @@ export function WeekdayChart({ wakeTimes }: { wakeTimes: WeekdayWakeTime[] }): R
   );
 }
 
-const VALUE_WIDTH = 48;
-
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
   plot: { flex: 1, flexDirection: 'row', paddingTop: PLOT_HEIGHT + 2 },
@@ -116,6 +115,6 @@ const styles = StyleSheet.create({
     marginTop: -CHART_LABEL_HEIGHT - DOT_RADIUS - 1,
   },
   // The background hides a grid line behind the digits.
-  valueText: { paddingHorizontal: 2, backgroundColor: colors.surface },
+  valueText: { backgroundColor: colors.surface },
   weekday: { flex: 1 },
 });

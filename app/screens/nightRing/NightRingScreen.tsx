@@ -25,9 +25,8 @@ import { NightStepper } from './NightStepper';
 import { RingLegend } from './RingLegend';
 
 const MIN_RING_SIZE = 210;
-const MAX_RING_SIZE = 336;
-/** The height of the title bar, the heading and the footer. */
-const RESERVED_HEIGHT = 190;
+const MAX_RING_SIZE = 380;
+const RING_COLUMN_WIDTH = 300;
 
 export function NightRingScreen({ route, navigation }: ScreenProps<'NightRing'>): ReactElement {
   const { t } = useTranslation();
@@ -55,9 +54,9 @@ export function NightRingScreen({ route, navigation }: ScreenProps<'NightRing'>)
 }
 
 function NightContent({ detail }: { detail: NightDetail }): ReactElement {
-  const { width, height, fontScale } = useWindowDimensions();
-  const hasTwoColumns = width > layout.wideBreakpoint && fontScale < 1.5;
-  const availableSize = Math.min(width - 2 * layout.margin, height - RESERVED_HEIGHT);
+  const { width, height } = useWindowDimensions();
+  const hasTwoColumns = width > layout.wideBreakpoint && height < layout.shortBreakpoint;
+  const availableSize = Math.min(width - 2 * layout.margin, height / 2);
   return (
     <View style={hasTwoColumns ? styles.columns : sharedStyles.stack}>
       <View style={[styles.ringSection, hasTwoColumns && styles.ringColumn]}>
@@ -110,5 +109,5 @@ function NightHeading({ night }: { night: Night }): ReactElement {
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: layout.gap },
   ringSection: { alignItems: 'center', gap: 2 },
-  ringColumn: { width: MAX_RING_SIZE },
+  ringColumn: { width: RING_COLUMN_WIDTH },
 });
