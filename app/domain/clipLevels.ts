@@ -1,6 +1,6 @@
 import { clampValue } from './range';
 
-const BAR_COUNT = 48;
+const BAR_COUNT = 96;
 /** Keeps room tone flat in a clip that holds nothing much louder. */
 const MIN_RANGE_DB = 12;
 

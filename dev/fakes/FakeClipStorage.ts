@@ -7,7 +7,7 @@ export interface FakeRecordingFile {
 }
 
 /** Seeded clips share their audio, so each distinct content is stored once. */
-export type FakeClipStorageState = { contentBase64: string; filePaths: string[] }[];
+type FakeClipStorageState = { contentBase64: string; filePaths: string[] }[];
 
 export const CLIP_URI_PREFIX = 'data:audio/aac;base64,';
 

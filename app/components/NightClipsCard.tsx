@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getCaptureOutcome, type ListedClip } from 'app/domain/clipList';
+import type { Night } from 'app/domain/night';
+import { useNightClipSummary } from 'app/stores/clipQueries';
+
+import { Callout } from './Callout';
+import { CaptureOutcomeCallout } from './CaptureOutcomeCallout';
+import { RowCard } from './Card';
+import { ClipPlayer } from './ClipPlayer';
+import { Row } from './Row';
+import { SectionTitle } from './SectionTitle';
+import { usePlaybackCleanup } from './sound/usePlaybackCleanup';
+import { Text } from './Text';
+import { useClipTime } from './useClipTime';
+
+const MAX_ROW_COUNT = 3;
+
+interface NightClipsCardProps {
+  night: Night;
+  onOpenClips: () => void;
+}
+
+/** A night's first clips and the outcome of its capture. It is empty when capture was off. */
+export function NightClipsCard({ night, onOpenClips }: NightClipsCardProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { data, isError, refetch } = useNightClipSummary(night.id);
+  usePlaybackCleanup();
+  const { entries = [], clipCount = 0 } = data ?? {};
+  const outcome = data && getCaptureOutcome(night.captureState, clipCount);
+  const hasLoadFailed = isError && night.captureState !== 'off';
+  if (!outcome && clipCount === 0 && !hasLoadFailed) return null;
+
+  const linkLabel =
+    clipCount > MAX_ROW_COUNT ? t('clips.seeAll', { count: clipCount }) : t('clips.open');
+  return (
+    <View style={styles.section}>
+      <SectionTitle title={t('clips.title')} />
+      <RowCard>
+        {entries.slice(0, MAX_ROW_COUNT).map((entry) => (
+          <ClipRow key={entry.clip.id} entry={entry} />
+        ))}
+        {clipCount > 0 && <Row label={linkLabel} onPress={onOpenClips} />}
+        {outcome && <CaptureOutcomeCallout outcome={outcome} />}
+        {hasLoadFailed && (
+          <Callout
+            icon="alert-circle"
+            title={t('errors.loadFailed.title')}
+            action={{ label: t('common.retry'), onPress: () => void refetch() }}
+          />
+        )}
+      </RowCard>
+    </View>
+  );
+}
+
+function ClipRow({ entry }: { entry: ListedClip }): ReactElement {
+  const { t } = useTranslation();
+  const time = useClipTime(entry);
+  return (
+    <View style={styles.row}>
+      <ClipPlayer
+        entry={entry}
+        waveformHeight={26}
+        leading={<Text variant="figure">{time}</Text>}
+        trailing={
+          <Text variant="caption" color="textMuted" align="right" style={styles.duration}>
+            {t('format.seconds', { seconds: Math.round(entry.clip.durationSec) })}
+          </Text>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 8 },
+  row: { paddingVertical: 8 },
+  duration: { minWidth: 28 },
+});
