@@ -14,6 +14,8 @@ const DUE_ALARM_RETENTION_MS = HOUR_MS;
 
 export interface AlarmPlanInputs extends WeekdayAlarmInputs {
   platform: DevicePlatform;
+  /** The backupAt of the open night's row, which a relaunch would restore. */
+  storedBackupAt: Date | null;
   /** The ids of the open night and of recently closed ones. */
   knownNightIds: readonly string[];
 }
@@ -30,11 +32,13 @@ export function getNightBackup(night: Night): Alarm {
   return createNightAlarm(night.id, night.backupAt);
 }
 
-/** A replaced backup stays until its replacement is scheduled. */
-function isBackupInUse(alarm: Alarm, night: Night | null): boolean {
-  if (!night || getAlarmSubject(alarm) !== night.id || night.backupState === 'cancelled')
+/** A replaced backup that has not rung stays until its replacement is scheduled and stored. */
+function isBackupInUse(alarm: Alarm, { openNight, storedBackupAt, now }: AlarmPlanInputs): boolean {
+  if (getAlarmSubject(alarm) !== openNight?.id || openNight.backupState === 'cancelled')
     return false;
-  return alarm.id === getNightBackup(night).id || night.backupState !== 'scheduled';
+  if (alarm.id === getNightBackup(openNight).id) return true;
+  const isReplacementStored = storedBackupAt?.getTime() === openNight.backupAt.getTime();
+  return alarm.fireAt > now && !(openNight.backupState === 'scheduled' && isReplacementStored);
 }
 
 function findOrphanAlarm(alarms: Alarm[], inputs: AlarmPlanInputs): Alarm | null {
@@ -64,7 +68,7 @@ export function computeAlarmPlan(inputs: AlarmPlanInputs, existingAlarms: Alarm[
     ...weekdayAlarms,
     ...retainedAlarms,
     ...recentAlarms.filter((alarm) => alarm.kind === 'test'),
-    ...existingAlarms.filter((alarm) => isBackupInUse(alarm, inputs.openNight)),
+    ...existingAlarms.filter((alarm) => isBackupInUse(alarm, inputs)),
   ].map((alarm) => alarm.id);
   const obsoleteAlarms = existingAlarms.filter((alarm) => !requiredIds.includes(alarm.id));
   return { weekdayAlarms, obsoleteAlarms, orphanAlarm };

@@ -136,9 +136,11 @@ export class AlarmController {
 
   private getPlanInputs(): AlarmPlanInputs {
     const { services, getSettings } = this.context;
+    const { openNight, storedBackupAt } = this.nightController.getSnapshot();
     return {
       settings: getSettings(),
-      openNight: this.nightController.getSnapshot().openNight,
+      openNight,
+      storedBackupAt,
       dismissedDates: this.snapshot.dismissedDates,
       now: services.clock.getNow(),
       platform: services.system.platform,

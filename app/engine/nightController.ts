@@ -8,7 +8,7 @@ import { createLogger } from 'app/logger';
 
 import type { EngineContext } from './engineContext';
 import { createNightSession, type AudioState, type NightSession } from './nightSession';
-import { deleteNightWithoutClips, storeNight } from './nightStorage';
+import { deleteNightWithoutClips, storeBookmark, storeNight } from './nightStorage';
 
 const logger = createLogger('nightController');
 
@@ -22,11 +22,14 @@ export interface NightSnapshot extends AudioState {
   openNight: Night | null;
   /** True when the app returned too late to play the open night's alarm. */
   isMissed: boolean;
+  /** The backupAt of the open night's row, or null before its first successful write. */
+  storedBackupAt: Date | null;
 }
 
 const IDLE_SNAPSHOT: NightSnapshot = {
   openNight: null,
   isMissed: false,
+  storedBackupAt: null,
   isSleepSoundMuted: false,
   hasAudioFailure: false,
 };
@@ -37,7 +40,6 @@ export class NightController {
   readonly subscribe = this.emitter.subscribe;
   private snapshot = IDLE_SNAPSHOT;
   private session: NightSession | null = null;
-  private hasStoredRow = false;
   /** Seconds since the backup was last requested. */
   private secondCount = 0;
 
@@ -53,8 +55,7 @@ export class NightController {
 
   /** Continues a night that an earlier process left open. */
   resumeNight(night: Night): void {
-    this.hasStoredRow = true;
-    this.updateSnapshot({ openNight: night });
+    this.updateSnapshot({ openNight: night, storedBackupAt: night.backupAt });
     if (isNightExpired(night, this.getNow())) this.endNight(null);
     else if (isAlarmMissed(night, this.getNow())) this.markMissed();
     else this.startSession();
@@ -64,7 +65,6 @@ export class NightController {
   startNight(napMinutes: NapMinutes | null): void {
     if (this.snapshot.openNight) return;
     const { services, getSettings } = this.context;
-    this.hasStoredRow = false;
     this.replanNight(
       createNight(services.system.createUuid(), getSettings(), napMinutes, this.getNow()),
     );
@@ -175,8 +175,16 @@ export class NightController {
   }
 
   private saveNight(night: Night): void {
-    storeNight(this.context, night, !this.hasStoredRow);
-    this.hasStoredRow = true;
+    storeNight(this.context, night, () => this.handleNightStored(night));
+    if (!night.isNap && this.snapshot.storedBackupAt === null) storeBookmark(this.context, night);
+  }
+
+  private handleNightStored(night: Night): void {
+    const { openNight, storedBackupAt } = this.snapshot;
+    const hasNewBackup = night.backupAt.getTime() !== storedBackupAt?.getTime();
+    if (!hasNewBackup || night.id !== openNight?.id) return;
+    this.updateSnapshot({ storedBackupAt: night.backupAt });
+    this.onBackupChange();
   }
 
   private updateSnapshot(changes: Partial<NightSnapshot>): void {

@@ -6,18 +6,20 @@ import type { Night } from 'app/domain/night';
 
 import type { EngineContext } from './engineContext';
 
-/** Writes the night's row, and its bookmark when isNew. A failed write is retried later. */
+/** Writes the night's row and then calls onStored, which after a failure happens on a retry. */
 export function storeNight(
   { database, writer }: EngineContext,
   night: Night,
-  isNew: boolean,
+  onStored: () => void,
 ): void {
-  void writer.runWrite(`night ${night.id}`, () => saveNight(database, night));
-  if (isNew && !night.isNap) {
-    void writer.runWrite(`bookmark ${night.id}`, () =>
-      insertBookmark(database, createBookmark(night)),
-    );
-  }
+  void writer.runWrite(`night ${night.id}`, () => saveNight(database, night).then(onStored));
+}
+
+/** Call it after storeNight, since a bookmark refers to the night's row. */
+export function storeBookmark({ database, writer }: EngineContext, night: Night): void {
+  void writer.runWrite(`bookmark ${night.id}`, () =>
+    insertBookmark(database, createBookmark(night)),
+  );
 }
 
 export async function deleteNightWithoutClips(
