@@ -3,17 +3,17 @@ import { View } from 'react-native';
 
 import { computeMoonPhase } from 'app/astronomy/moon';
 import { HOUR_MS } from 'app/domain/units';
-import { useSettings } from 'app/stores/hooks';
 import { useNow } from 'app/stores/useNow';
 
 import { Moon } from './Moon';
+import { useIsMoonMirrored } from './useIsMoonMirrored';
 import { useMoonDescription } from './useMoonDescription';
 
 export function CurrentMoon(
   props: Omit<ComponentProps<typeof Moon>, 'moonPhase' | 'isMirrored'>,
 ): ReactElement {
   const moon = computeMoonPhase(useNow(HOUR_MS));
-  const isMirrored = useSettings(({ lat }) => lat !== null && lat < 0);
+  const isMirrored = useIsMoonMirrored();
   const describeMoon = useMoonDescription();
   return (
     <View accessible role="img" aria-label={describeMoon(moon)}>

@@ -16,7 +16,7 @@ export interface LaunchState {
   isLaunching: boolean;
   hasFailed: boolean;
   retryLaunch: () => Promise<void>;
-  /** Deletes a database that cannot be opened, with its clips, and launches again. */
+  /** Deletes a database that cannot be opened, with all other data, and launches again. */
   eraseDatabase: () => Promise<void>;
 }
 
@@ -37,12 +37,10 @@ function createLaunchStore(services: Services): StoreApi<LaunchState> {
     if (store.getState().isLaunching || store.getState().runtime) return;
     store.setState({ isLaunching: true });
     try {
-      if (shouldErase) {
-        await services.sqlStorage.deleteDatabase();
-        await services.clipStorage.deleteAllFiles();
-      }
+      if (shouldErase) await services.sqlStorage.deleteDatabase();
       const runtime = await openRuntime(services, localeStore.getState());
       store.setState({ runtime, isLaunching: false, hasFailed: false });
+      if (shouldErase) await runtime.deleteAllData();
     } catch (error) {
       logger.logError('Launch failed', error);
       store.setState({ isLaunching: false, hasFailed: true });

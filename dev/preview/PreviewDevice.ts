@@ -36,14 +36,15 @@ export class PreviewDevice extends FakeDevice {
 
   /** Applies the URL parameters, then removes them so that a reload does not seed again. */
   async startDevice(): Promise<void> {
-    const { scenario, now, language, platform, clock, closed, panel } = Object.fromEntries(
+    // The dev server reserves the parameter name "platform".
+    const { scenario, now, language, os, clock, closed, panel } = Object.fromEntries(
       new URLSearchParams(location.search),
     );
     if (scenario) await this.loadScenario(scenario, now);
     else restoreDeviceState(this);
     if (language) this.localization.languageTags = [language];
     if (clock) this.localization.uses24HourClock = clock === '24';
-    if (platform) this.system.platform = platform === 'android' ? 'android' : 'ios';
+    if (os) this.system.platform = os === 'android' ? 'android' : 'ios';
     this.isAppRunning = closed === undefined;
     history.replaceState(null, '', panel ? `?panel=${panel}` : location.pathname);
     this.startClock();

@@ -47,7 +47,7 @@ export function SimulatorPanel({ device, onReload }: PanelProps): ReactElement {
           label="Platform"
           value={device.system.platform}
           options={['ios', 'android']}
-          onChange={(platform) => onReload({ platform })}
+          onChange={(os) => onReload({ os })}
         />
         <SelectField
           label="Language"

@@ -114,3 +114,8 @@ body {
   text-align: left;
   cursor: pointer;
 }
+
+/* react-native-web ignores thumbColor on a switch that is on. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #f8f2ea !important;
+}

@@ -49,8 +49,8 @@ function SunEvents({ sunEvents, now }: { sunEvents: NextSunEvents; now: Date }):
     return (
       <SunEvent
         icon={polarState === 'day' ? 'sun' : 'moon'}
-        title={t('home.noSunrise')}
-        caption={t(`home.polar.${polarState}`)}
+        title={t('sunPath.noSunrise')}
+        caption={t(`sunPath.polar.${polarState}`)}
       />
     );
   }
@@ -62,7 +62,7 @@ function SunEvents({ sunEvents, now }: { sunEvents: NextSunEvents; now: Date }):
         caption={
           nextSunsetAt
             ? t('home.sunsetIn', { duration: formatTimeUntil(nextSunsetAt, now) })
-            : t('home.noSunset')
+            : t('sunPath.noSunset')
         }
       />
       <SunEvent
@@ -72,7 +72,7 @@ function SunEvents({ sunEvents, now }: { sunEvents: NextSunEvents; now: Date }):
         caption={
           nextSunriseAt
             ? t('home.sunriseIn', { duration: formatTimeUntil(nextSunriseAt, now) })
-            : t('home.noSunrise')
+            : t('sunPath.noSunrise')
         }
       />
     </View>

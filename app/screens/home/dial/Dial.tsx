@@ -26,7 +26,7 @@ interface DialProps {
 
 /** The wake time's knob inside the sun ring. */
 export function Dial({ size, scrollGesture, onTypeTime }: DialProps): ReactElement {
-  const { wakeTime, knobLocked, lat, lon } = useSettings((settings) => settings);
+  const { wakeTime, knobLocked } = useSettings((settings) => settings);
   const updateSettings = useUpdateSettings();
   const playHaptic = useHaptics();
   const now = useNow(MINUTE_MS);
@@ -54,7 +54,7 @@ export function Dial({ size, scrollGesture, onTypeTime }: DialProps): ReactEleme
 
   return (
     <View style={[sharedStyles.center, { width: size, height: size }]}>
-      <SunRing key={getUtcOffsetMinutes(now)} date={getLocalDate(now)} lat={lat} lon={lon} />
+      <SunRing key={getUtcOffsetMinutes(now)} date={getLocalDate(now)} />
       <SleepArc now={now} wakeMinutes={wakeMinutes} />
       <Knob scale={scale} dragOptions={dragOptions} onTypeTime={onTypeTime} />
       <RingMarker scale={scale} dragOptions={dragOptions} />

@@ -9,10 +9,9 @@ import { MINUTES_PER_DAY } from 'app/domain/units';
 import { colors } from 'app/theme/colors';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
-import { DIAL } from './dialGeometry';
+import { DIAL, MARKER_TOUCH_SIZE } from './dialGeometry';
 import { useDialDrag, type DialDragOptions } from './useDialDrag';
 
-const TOUCH_SIZE = 52;
 const DISC_SIZE = 37;
 
 /** The wake time's handle on the 24-hour ring. Screen readers use the knob instead. */
@@ -25,7 +24,7 @@ export function RingMarker({
 }): ReactElement {
   const { wakeMinutes } = dragOptions;
   const orbitRadius = DIAL.ringRadius * scale;
-  const drag = useDialDrag({ kind: 'marker', size: TOUCH_SIZE, orbitRadius }, dragOptions);
+  const drag = useDialDrag({ kind: 'marker', size: MARKER_TOUCH_SIZE, orbitRadius }, dragOptions);
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = computePolarPoint(wakeMinutes.get() / MINUTES_PER_DAY, orbitRadius);
     return { transform: [{ translateX: x }, { translateY: y }] };
@@ -48,8 +47,8 @@ const styles = StyleSheet.create({
   touchTarget: {
     ...sharedStyles.center,
     position: 'absolute',
-    width: TOUCH_SIZE,
-    height: TOUCH_SIZE,
+    width: MARKER_TOUCH_SIZE,
+    height: MARKER_TOUCH_SIZE,
   },
   disc: {
     ...sharedStyles.center,

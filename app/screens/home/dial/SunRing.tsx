@@ -6,11 +6,10 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { computeSunAltitudeDeg, type Coordinates } from 'app/astronomy/sunPosition';
 import { HourLabels } from 'app/components/HourLabels';
-import { getCoordinates } from 'app/domain/coordinates';
 import { getInstantOnDate, type LocalDate } from 'app/domain/localDate';
 import { createArcPath, createTickPath } from 'app/domain/polar';
-import type { Settings } from 'app/domain/settings';
 import { MINUTES_PER_DAY } from 'app/domain/units';
+import { useCoordinates } from 'app/stores/useCoordinates';
 import { colors } from 'app/theme/colors';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
@@ -55,13 +54,9 @@ function createSegmentPath({ startMinutes, lengthMinutes }: RingSegment): string
   return createArcPath(startMinutes / MINUTES_PER_DAY, sweepTurns, DIAL.ringRadius);
 }
 
-interface SunRingProps extends Pick<Settings, 'lat' | 'lon'> {
-  date: LocalDate;
-}
-
 /** The parts of the dial that do not move. They render once per date and location. */
-export const SunRing = memo(function SunRing({ date, lat, lon }: SunRingProps): ReactElement {
-  const coordinates = getCoordinates({ lat, lon });
+export const SunRing = memo(function SunRing({ date }: { date: LocalDate }): ReactElement {
+  const coordinates = useCoordinates();
   const segments = coordinates ? computeRingSegments(date, coordinates) : [];
   return (
     <View aria-hidden style={sharedStyles.overlay}>

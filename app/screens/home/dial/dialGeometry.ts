@@ -7,3 +7,6 @@ export const DIAL = {
   hourLabelRadius: 125,
   knobRadius: 110,
 } as const;
+
+/** In points: the marker's touch target does not scale with the dial. */
+export const MARKER_TOUCH_SIZE = 52;

@@ -1,0 +1,276 @@
+import { screen } from '@testing-library/react-native';
+
+import { loadSettings } from 'app/db/settings';
+import { allowErrorLog } from 'dev/testing/consoleLog';
+import { renderApp, renderNight } from 'dev/testing/renderApp';
+
+const BACKUP_ON_TUESDAY = { backupDays: [2] };
+
+describe('after a force-quit during the night', () => {
+  async function ringBackup(settings) {
+    const app = await renderNight({ settings });
+    app.killApp();
+    await app.jumpClockTo('2027-02-09T07:22');
+    return app;
+  }
+
+  test.each([
+    ['gentle', '07:21'],
+    ['quicker', '07:16'],
+  ])('the backup of the %s style rings at %s', async (style, expectedTime) => {
+    const app = await ringBackup({ style });
+
+    expect(app.device.alarmScheduler.getFiredTimes()).toEqual([
+      new Date(`2027-02-09T${expectedTime}`),
+    ]);
+  });
+
+  test('one tap on the notification stops the backup', async () => {
+    const app = await ringBackup();
+    app.device.alarmScheduler.tapNotification();
+
+    await app.relaunchApp();
+
+    expect(app.device.alarmScheduler.records).toEqual([]);
+  });
+
+  test('the app says what happened', async () => {
+    const app = await ringBackup();
+
+    await app.relaunchApp();
+
+    expect(screen.getByText(/the backup took over at 7:21/)).toBeOnTheScreen();
+  });
+
+  test('one button stops the backup when the app is opened from its icon', async () => {
+    const app = await ringBackup();
+    await app.relaunchApp();
+
+    await app.pressButton('I’m up now');
+
+    expect(app.device.alarmScheduler.records).toEqual([]);
+  });
+
+  test('the next launch sets backupFired although the notification was cleared', async () => {
+    const app = await ringBackup({ style: 'quicker' });
+    app.device.alarmScheduler.clearNotifications();
+
+    await app.relaunchApp();
+
+    expect(await app.device.listNights()).toMatchObject([{ backupFired: true }]);
+  });
+
+  test('an earlier get-up time can be entered', async () => {
+    const app = await ringBackup();
+    await app.jumpClockTo('2027-02-09T12:00');
+    await app.relaunchApp();
+    await app.pressButton('I got up earlier');
+    await app.enterText('Time', '7:30');
+
+    await app.pressButton('Save');
+
+    expect(await app.device.listNights()).toMatchObject([
+      { state: 'done', upAt: new Date('2027-02-09T07:30') },
+    ]);
+  });
+});
+
+describe('when the backup rings over the birds', () => {
+  async function ringMutedNight() {
+    const app = await renderNight({ now: '2027-02-09T06:58' });
+    app.device.deviceStatus.mediaVolume = 0;
+    await app.advanceClockTo('2027-02-09T07:21:05');
+    return app;
+  }
+
+  test('Ringing says why', async () => {
+    await ringMutedNight();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/The backup alarm rang/);
+  });
+
+  test.each(['I’m up', 'Five more minutes'])('"%s" stops it', async (label) => {
+    const app = await ringMutedNight();
+
+    await app.pressButton(label);
+
+    expect(app.device.alarmScheduler.listAlarms('delivered')).toEqual([]);
+  });
+});
+
+describe('when "Good night" is forgotten on a backup day', () => {
+  test('the alarm rings at the wake time with the app closed', async () => {
+    const app = await renderApp({ settings: BACKUP_ON_TUESDAY });
+    app.killApp();
+
+    await app.jumpClockTo('2027-02-09T07:00');
+
+    expect(app.device.alarmScheduler.getFiredTimes()).toEqual([new Date('2027-02-09T07:00')]);
+  });
+
+  test('one button stops the alarm while the app is open', async () => {
+    const app = await renderApp({ settings: BACKUP_ON_TUESDAY });
+    await app.jumpClockTo('2027-02-09T07:00');
+
+    await app.pressButton('Stop alarm');
+
+    expect(app.device.alarmScheduler.listAlarms('delivered')).toEqual([]);
+  });
+
+  test('the app says what happened when the notification opens it', async () => {
+    const app = await renderApp({ settings: BACKUP_ON_TUESDAY });
+    app.killApp();
+    await app.jumpClockTo('2027-02-09T07:01');
+    app.device.alarmScheduler.tapNotification();
+
+    await app.relaunchApp();
+
+    expect(screen.getByText(/Your backup alarm rang at 7:00/)).toBeOnTheScreen();
+  });
+});
+
+describe('"Good night" warns', () => {
+  const PROBLEMS = [
+    [
+      'The backup alarm can’t ring',
+      ({ alarmScheduler }) => (alarmScheduler.permission = 'blocked'),
+    ],
+    ['Media volume is off', ({ deviceStatus }) => (deviceStatus.mediaVolume = 0)],
+    ['Media volume is only 25%', ({ deviceStatus }) => (deviceStatus.mediaVolume = 0.25)],
+    ['Silent mode is on', ({ deviceStatus }) => (deviceStatus.isSilentMode = true)],
+    ['The birds are 17 h away', ({ clock }) => clock.setTime(Date.parse('2027-02-08T14:00'))],
+  ];
+
+  test.each(PROBLEMS)('"%s"', async (expectedText, prepareDevice) => {
+    await renderNight({ prepareDevice });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('without blocking the night', async () => {
+    const app = await renderNight({
+      prepareDevice: (device) => PROBLEMS.forEach(([, applyProblem]) => applyProblem(device)),
+    });
+
+    await app.pressButton('Start anyway');
+
+    expect(await app.device.listNights()).toMatchObject([{ state: 'sleeping' }]);
+  });
+
+  test('until the problem is fixed', async () => {
+    const app = await renderNight({
+      prepareDevice: ({ deviceStatus }) => (deviceStatus.mediaVolume = 0),
+    });
+    app.device.deviceStatus.mediaVolume = 0.8;
+
+    await app.jumpClockTo('2027-02-08T23:00:01');
+
+    expect(screen.getByText('All set')).toBeOnTheScreen();
+  });
+
+  test('after 03:00 that the weekday alarm stays, and can turn it off', async () => {
+    const app = await renderNight({ now: '2027-02-09T03:30', settings: BACKUP_ON_TUESDAY });
+
+    await app.pressButton('Turn off for today');
+
+    expect(app.device.alarmScheduler.getPendingTimes()[0]).toEqual(new Date('2027-02-16T07:00'));
+  });
+});
+
+describe('Night mode shows', () => {
+  test.each([
+    ['Battery is low, at 15%', { battery: { level: 0.15, isCharging: false } }],
+    ['Not charging, battery at 90%', { battery: { level: 0.9, isCharging: false } }],
+    ['Media volume is only 10%', { mediaVolume: 0.1 }],
+  ])('"%s"', async (expectedText, statusChanges) => {
+    const app = await renderNight();
+    Object.assign(app.device.deviceStatus, statusChanges);
+
+    await app.jumpClockTo('2027-02-08T23:00:01');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('that the OS refused the backup', async () => {
+    allowErrorLog();
+
+    await renderNight({
+      prepareDevice: ({ alarmScheduler }) => (alarmScheduler.isSchedulingRefused = true),
+    });
+
+    expect(screen.getByText('No backup alarm. Don’t close the app')).toBeOnTheScreen();
+  });
+
+  test('that the permission was revoked during the night', async () => {
+    const app = await renderNight();
+    await app.lockScreen();
+    app.device.alarmScheduler.permission = 'blocked';
+
+    await app.unlockScreen();
+
+    expect(screen.getByText(/^No backup alarm/)).toBeOnTheScreen();
+  });
+});
+
+test('Home says when the weekday alarms cannot ring', async () => {
+  await renderApp({
+    settings: BACKUP_ON_TUESDAY,
+    prepareDevice: ({ alarmScheduler }) => (alarmScheduler.permission = 'blocked'),
+  });
+
+  expect(screen.getByText('Backup alarm isn’t set')).toBeOnTheScreen();
+});
+
+test('Home can turn off the backup of a night that was never saved', async () => {
+  allowErrorLog();
+  const app = await renderNight({
+    prepareDevice: ({ sqlStorage }) => (sqlStorage.writeMode = 'failing'),
+  });
+  await app.relaunchApp();
+
+  await app.pressButton('Turn off');
+
+  expect(app.device.alarmScheduler.getPendingTimes()).toEqual([]);
+});
+
+describe('the first "Good night"', () => {
+  function renderFirstNight(permissionResponse) {
+    return renderNight({
+      flags: { hasAskedCapture: false },
+      prepareDevice: ({ alarmScheduler, microphone }) => {
+        Object.assign(alarmScheduler, { permission: 'undetermined', permissionResponse });
+        microphone.permissionResponse = permissionResponse;
+      },
+    });
+  }
+
+  test('explains before it asks for notifications', async () => {
+    const app = await renderFirstNight('granted');
+
+    expect(screen.getByText(/^Allow notifications, and/)).toBeOnTheScreen();
+    expect(app.device.alarmScheduler.permission).toBe('undetermined');
+  });
+
+  test.each([
+    ['Keep night sounds', true],
+    ['Not now', false],
+  ])('after "%s" records: %s', async (answer, expectedIsRecording) => {
+    const app = await renderFirstNight('granted');
+    await app.pressButton('Continue');
+
+    await app.pressButton(answer);
+
+    expect(app.device.microphone.isRecording()).toBe(expectedIsRecording);
+  });
+
+  test('starts with capture off when every permission is refused', async () => {
+    const app = await renderFirstNight('denied');
+    await app.pressButton('Continue');
+    await app.pressButton('Keep night sounds');
+
+    await app.pressButton('Start anyway');
+
+    expect(await app.device.listNights()).toMatchObject([{ state: 'sleeping' }]);
+    expect(await loadSettings(app.device.database)).toMatchObject({ captureEnabled: false });
+  });
+});
