@@ -40,6 +40,7 @@ const nodeProject = {
   testPathIgnorePatterns: ['<rootDir>/app/native/'],
   moduleNameMapper: { '^(app|dev)/(.*)$': '<rootDir>/$1/$2' },
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setupTests.ts'],
+  transform: { '\\.(ts|m?js)$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}|expo/virtual))`],
 };
 

@@ -4,7 +4,7 @@ export type TimeInputResult = { minutesOfDay: number } | { error: 'empty' | 'for
 const AM_PATTERN = /a\.? ?m\.?|午前|上午|오전/;
 const PM_PATTERN = /p\.? ?m\.?|午後|下午|오후/;
 /** "6", "630", "6:30", "6.30", "6,30", "6 30", "6h30", "6時30分" or "6 Uhr". */
-const TIME_PATTERN = /^(\d{1,2}) ?[:.,h時點시]? ?(\d{2})? ?(?:分|분|h|uhr)?$/;
+const TIME_PATTERN = /^(\d{1,2}) ?[:.,h時點시]? ?(\d{2})?(?::00)? ?(?:分|분|h|uhr)?$/;
 
 function findTypedPeriod(text: string): DayPeriod | null {
   if (AM_PATTERN.test(text)) return 'am';

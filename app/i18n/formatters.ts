@@ -9,7 +9,6 @@ const DATE_FORMATS = {
   weekdayNarrow: { weekday: 'narrow' },
   weekdayShort: { weekday: 'short' },
   weekdayLong: { weekday: 'long' },
-  weekdayDay: { weekday: 'short', day: 'numeric' },
   weekdayDayMonthShort: { weekday: 'short', day: 'numeric', month: 'short' },
   weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
   dayMonthShort: { day: 'numeric', month: 'short' },
