@@ -19,20 +19,10 @@ import { Text } from './Text';
 /** Today's sun path, sunrise and sunset at coordinates. */
 export function SunPathCard({ coordinates }: { coordinates: Coordinates }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormatters();
+  const { formatDate, formatCoordinates } = useFormatters();
   const now = useNow(MINUTE_MS);
   const today = getLocalDate(now);
   const { sunriseAt, sunsetAt, polarState } = getSunTimes(today, coordinates);
-  const { latitude, longitude } = coordinates;
-
-  function formatCoordinate(
-    degrees: number,
-    hemisphere: 'north' | 'south' | 'east' | 'west',
-  ): string {
-    return t(`sunPath.${hemisphere}`, {
-      degrees: formatNumber(Math.abs(degrees), { maximumFractionDigits: 2 }),
-    });
-  }
 
   return (
     <Card style={styles.card}>
@@ -41,10 +31,7 @@ export function SunPathCard({ coordinates }: { coordinates: Coordinates }): Reac
           {t('sunPath.today', { date: formatDate(today, 'dayMonth') })}
         </Text>
         <Text variant="caption" color="textMuted" style={sharedStyles.shrink}>
-          {t('sunPath.coordinates', {
-            latitude: formatCoordinate(latitude, latitude < 0 ? 'south' : 'north'),
-            longitude: formatCoordinate(longitude, longitude < 0 ? 'west' : 'east'),
-          })}
+          {formatCoordinates(coordinates)}
         </Text>
       </View>
       <SunPathChart now={now} coordinates={coordinates} />

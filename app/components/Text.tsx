@@ -31,11 +31,13 @@ export function Text({
   const hasSerifGlyphs = useLocale(({ language }) => language !== 'ko' && language !== 'zh-Hant');
   const variantStyle: TextVariantStyle = textVariants[variant];
   const fontSize = size ?? variantStyle.fontSize;
+  const lineHeight = Math.round((variantStyle.lineHeight * fontSize) / variantStyle.fontSize);
   const textStyle = {
     ...variantStyle,
     fontFamily: variant === 'heading' && !hasSerifGlyphs ? undefined : variantStyle.fontFamily,
     fontSize,
-    lineHeight: Math.round((variantStyle.lineHeight * fontSize) / variantStyle.fontSize),
+    // With a fixed line height, iOS can find no size that fits and draws the text at 4 pt.
+    lineHeight: nativeProps.adjustsFontSizeToFit ? undefined : lineHeight,
     color: palette[color],
     textAlign: align,
   };

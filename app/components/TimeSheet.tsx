@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { parseTimeInput, type DayPeriod } from 'app/domain/timeInput';
 import { MINUTES_PER_DAY } from 'app/domain/units';
@@ -56,6 +56,10 @@ function TimeForm({
   const [errorMessage, setErrorMessage] = useState<string>();
   const result = parseTimeInput(text, uses24HourClock ? null : period);
 
+  // iOS ignores selectTextOnFocus when the focus comes from autoFocus.
+  const inputRef = useRef<TextInput>(null);
+  useEffect(() => inputRef.current?.focus(), []);
+
   function handleChangeText(newText: string): void {
     setText(newText);
     setErrorMessage(undefined);
@@ -72,12 +76,12 @@ function TimeForm({
   return (
     <>
       <TextField
+        ref={inputRef}
         inputComponent={BottomSheetTextInput}
         label={t('timeEntry.label')}
         value={text}
         errorMessage={errorMessage}
         inputMode="decimal"
-        autoFocus
         selectTextOnFocus
         submitBehavior="submit"
         onChangeText={handleChangeText}

@@ -1,3 +1,4 @@
+import type { Coordinates } from 'app/astronomy/sunPosition';
 import type { ResolvedLocale } from 'app/domain/language';
 import { addLocalDays, type LocalDate } from 'app/domain/localDate';
 import { getMinutesOfDay } from 'app/domain/timeOfDay';
@@ -45,6 +46,7 @@ export interface Formatters {
   /** weekday 0 is Sunday. */
   formatWeekday: (weekday: number, format: `weekday${'Narrow' | 'Short' | 'Long'}`) => string;
   formatPercent: (fraction: number) => string;
+  formatCoordinates: (coordinates: Coordinates) => string;
   formatNumber: (value: number, options?: Intl.NumberFormatOptions) => string;
 }
 
@@ -116,6 +118,19 @@ export function createFormatters(
     return new Intl.NumberFormat(localeTag, options).format(value);
   }
 
+  function formatCoordinates({ latitude, longitude }: Coordinates): string {
+    const formatDegrees = (degrees: number): string =>
+      formatNumber(Math.abs(degrees), { maximumFractionDigits: 2 });
+    return t('sunPath.coordinates', {
+      latitude: t(latitude < 0 ? 'sunPath.south' : 'sunPath.north', {
+        degrees: formatDegrees(latitude),
+      }),
+      longitude: t(longitude < 0 ? 'sunPath.west' : 'sunPath.east', {
+        degrees: formatDegrees(longitude),
+      }),
+    });
+  }
+
   return {
     getTimeParts,
     formatTimeOfDay,
@@ -128,6 +143,7 @@ export function createFormatters(
     formatDate,
     formatWeekday: (weekday, format) => formatDate(addLocalDays(REFERENCE_SUNDAY, weekday), format),
     formatPercent: (fraction) => t('format.percent', { percent: Math.round(fraction * 100) }),
+    formatCoordinates,
     formatNumber,
   };
 }

@@ -14,16 +14,13 @@ import type { DeviceStatus } from 'app/services/deviceStatus';
 
 const logger = createLogger('deviceStatus');
 
-interface SoundReaders {
-  readMediaVolume: () => Promise<number>;
-  readSilentMode: () => Promise<boolean | null>;
-}
+type SoundReaders = Pick<DeviceStatus, 'getMediaVolume' | 'getSilentMode'>;
 
 /** Android polls, because the library unregisters its listeners while the activity is paused. */
 function createAndroidReaders(): SoundReaders {
   return {
-    readMediaVolume: async () => (await getVolume()).volume,
-    readSilentMode: async () => (await getRingerMode()) !== RINGER_MODE.normal,
+    getMediaVolume: async () => (await getVolume()).volume,
+    getSilentMode: async () => (await getRingerMode()) !== RINGER_MODE.normal,
   };
 }
 
@@ -50,36 +47,22 @@ function createIosReaders(): SoundReaders {
 
   // getVolume reads a hidden slider that can be stale while the phone is locked, and events are
   // missed while the app is suspended. The lower value errs toward keeping the backup alarm.
-  async function readMediaVolume(): Promise<number> {
+  async function getMediaVolume(): Promise<number> {
     const { volume } = await getVolume();
     return Math.min(volume, lastEventVolume ?? volume);
   }
 
-  return { readMediaVolume, readSilentMode: async () => isSilentMode };
+  return { getMediaVolume, getSilentMode: async () => isSilentMode };
 }
 
-async function readBatteryStatus(): Promise<BatteryStatus | null> {
+async function getBatteryStatus(): Promise<BatteryStatus | null> {
   const [level, state] = await Promise.all([getBatteryLevelAsync(), getBatteryStateAsync()]);
   if (level < 0 || state === BatteryState.UNKNOWN) return null;
   // FULL and NOT_CHARGING (a charge limit) also mean that a charger is connected.
   return { level, isCharging: state !== BatteryState.UNPLUGGED };
 }
 
-async function readOrNull<Value>(name: string, read: () => Promise<Value>): Promise<Value | null> {
-  try {
-    return await read();
-  } catch (error) {
-    logger.logError(`Failed to read the ${name}`, error);
-    return null;
-  }
-}
-
 export function createDeviceStatus(): DeviceStatus {
-  const { readMediaVolume, readSilentMode } =
-    Platform.OS === 'ios' ? createIosReaders() : createAndroidReaders();
-  return {
-    getMediaVolume: () => readOrNull('media volume', readMediaVolume),
-    getSilentMode: () => readOrNull('silent mode', readSilentMode),
-    getBatteryStatus: () => readOrNull('battery status', readBatteryStatus),
-  };
+  const soundReaders = Platform.OS === 'ios' ? createIosReaders() : createAndroidReaders();
+  return { ...soundReaders, getBatteryStatus };
 }

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from 'app/components/Icon';
 import { Text } from 'app/components/Text';
@@ -17,18 +17,24 @@ const TABS = [
   { name: 'Settings', icon: 'settings', labelKey: 'tabs.settings' },
 ] as const satisfies { name: keyof TabParamList; icon: IconName; labelKey: string }[];
 
+/** iOS has no tab trait. VoiceOver reads a button inside a tab bar as a tab. */
+const ROLES =
+  Platform.OS === 'ios'
+    ? ({ bar: 'tabbar', tab: 'button' } as const)
+    : ({ bar: 'tablist', tab: 'tab' } as const);
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View accessibilityRole={ROLES.bar} style={styles.tabs}>
         {TABS.map(({ name, icon, labelKey }) => {
           const isSelected = state.routes[state.index]?.name === name;
           const color = isSelected ? 'accent' : 'textMuted';
           return (
             <Touchable
               key={name}
-              role="tab"
+              accessibilityRole={ROLES.tab}
               aria-label={t(labelKey)}
               aria-selected={isSelected}
               // As in the system's tab bar, large text is shown on a long press.

@@ -12,9 +12,11 @@ export class SqlJsStorage implements SqlStorage {
   private database: SqlJsDatabase | null = null;
   private isInTransaction = false;
 
+  constructor(private readonly loadSqlJs: typeof initSqlJs = initSqlJs) {}
+
   async openConnection(): Promise<SqlConnection> {
     if (this.isOpenFailing) throw new Error('file is not a database');
-    const database = (this.database ??= new (await initSqlJs()).Database());
+    const database = (this.database ??= new (await this.loadSqlJs()).Database());
     return {
       executeStatement: (sql, parameters) => this.executeStatement(database, sql, parameters),
       executeScript: async (sql) => {

@@ -23,6 +23,7 @@ export interface TestDeviceOptions {
   now?: string;
   settings?: Partial<Settings>;
   flags?: Partial<Flags>;
+  sqlStorage?: SqlJsStorage;
   /** Runs before the first launch, to seed the database or configure the fakes. */
   prepareDevice?: (device: TestDevice) => Promise<unknown> | void;
 }
@@ -117,7 +118,7 @@ export class TestDevice extends FakeDevice {
 export async function createTestDevice(options: TestDeviceOptions = {}): Promise<TestDevice> {
   const { platform = 'android', timeZone, now = '2027-02-08T23:00', settings, flags } = options;
   if (timeZone) setTimeZone(timeZone);
-  const sqlStorage = new SqlJsStorage();
+  const { sqlStorage = new SqlJsStorage() } = options;
   const device = new TestDevice(
     platform,
     new Date(now),

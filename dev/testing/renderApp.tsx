@@ -74,7 +74,7 @@ class AppDriver {
   }
 
   openTab(name: string): Promise<void> {
-    return this.pressControl('tab', name);
+    return this.pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
   }
 
   enterText(label: string | RegExp, text: string): Promise<void> {

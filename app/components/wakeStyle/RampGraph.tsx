@@ -118,6 +118,8 @@ function Curve({
     <G>
       {isSelected && <Path d={areaPath ?? ''} fill={color} fillOpacity={0.13} />}
       <Path
+        // On iOS a mounted path keeps its dashes when strokeDasharray is removed.
+        key={String(isSelected)}
         d={line()(points) ?? ''}
         fill="none"
         stroke={color}

@@ -8,12 +8,11 @@ import { Row } from 'app/components/Row';
 import { Screen } from 'app/components/Screen';
 import { SectionTitle } from 'app/components/SectionTitle';
 import { usePlaybackCleanup } from 'app/components/sound/usePlaybackCleanup';
-import { useFormatters, useRuntime, useServices, useSettings } from 'app/stores/hooks';
+import { useFormatters, useRuntime, useServices } from 'app/stores/hooks';
+import { useCoordinates } from 'app/stores/useCoordinates';
 import { useTaskRunner } from 'app/stores/useTaskRunner';
 
 import { BackupSection, NightSection, WakingSection } from './AlarmSections';
-
-const COORDINATE_FORMAT = { maximumFractionDigits: 2 };
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -32,16 +31,10 @@ export function SettingsScreen(): ReactElement {
 
 function SunSection(): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+  const { formatCoordinates } = useFormatters();
   const navigation = useNavigation();
-  const { lat, lon } = useSettings((settings) => settings);
-  const location =
-    lat === null || lon === null
-      ? t('settings.locationNotSet')
-      : t('settings.locationValue', {
-          latitude: formatNumber(lat, COORDINATE_FORMAT),
-          longitude: formatNumber(lon, COORDINATE_FORMAT),
-        });
+  const coordinates = useCoordinates();
+  const location = coordinates ? formatCoordinates(coordinates) : t('settings.locationNotSet');
   return (
     <>
       <SectionTitle title={t('settings.sections.sun')} />
