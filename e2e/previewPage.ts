@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import type { ParseKeys } from 'i18next';
 
 import { resolveLocale } from 'app/domain/language';
 import { createTranslator, type Translate } from 'app/i18n/translator';
@@ -18,6 +19,8 @@ export class PreviewPage {
 
   async openScenario(scenario: string, parameters: Record<string, string> = {}) {
     const query = { panel: 'off', scenario, language: this.languageTag, ...parameters };
+    // Without Metro's socket, saving a file cannot reload the page during a run.
+    await this.page.routeWebSocket(/^ws:\/\/localhost:/, () => {});
     await this.page.goto(`/?${new URLSearchParams(query)}`);
     await this.page.getByRole('button').first().waitFor();
   }
@@ -33,6 +36,14 @@ export class PreviewPage {
 
   pressButton(name: string | RegExp) {
     return this.pressControl('button', name);
+  }
+
+  async pressButtons(...names: (string | RegExp)[]) {
+    for (const name of names) await this.pressButton(name);
+  }
+
+  pressButtonsByKey(...translationKeys: ParseKeys[]) {
+    return this.pressButtons(...translationKeys.map((key) => this.t(key)));
   }
 
   openTab(tab: 'clock' | 'log' | 'bookmarks' | 'settings') {

@@ -7,7 +7,7 @@ import type { FakeClock } from './FakeClock';
 import type { FakeLifecycle } from './FakeLifecycle';
 import { resolvePermissionPrompt } from './permissionPrompt';
 
-export interface AlarmRecord {
+interface AlarmRecord {
   alarm: Alarm;
   text: AlarmText;
   /** 'stale' is listed as scheduled but never rings, as after a force stop on Android. */

@@ -3,6 +3,7 @@ import { computeWarblerDueAt } from 'app/domain/nightTimeline';
 import { SECOND_MS } from 'app/domain/units';
 import type { Services } from 'app/services/services';
 import { getLaunchStore } from 'app/stores/launchStore';
+import type { NightState } from 'app/stores/nightStore';
 import { FakeDevice } from 'dev/fakes/FakeDevice';
 import { getScenario } from 'dev/seeds/scenarios';
 import { seedScenario } from 'dev/seeds/seedScenario';
@@ -60,9 +61,14 @@ export class PreviewDevice extends FakeDevice {
     if (eventTimesMs.length > 0) this.clock.setTime(Math.min(...eventTimesMs));
   }
 
+  /** Returns undefined until the app has launched. */
+  getNightState(): NightState | undefined {
+    if (!this.isAppRunning) return undefined;
+    return getLaunchStore(this.services).getState().runtime?.nightStore.getState();
+  }
+
   private listNightEvents(): Date[] {
-    if (!this.isAppRunning) return [];
-    const night = getLaunchStore(this.services).getState().runtime?.nightStore.getState().openNight;
+    const night = this.getNightState()?.openNight;
     return night ? [night.snoozeEndAt ?? night.wakeAt, computeWarblerDueAt(night)] : [];
   }
 

@@ -7,6 +7,12 @@ function createPhoneUrl(parameters: Record<string, string>): string {
   return `/?${new URLSearchParams({ ...parameters, panel: 'off' }).toString()}`;
 }
 
+/** Removes the old page's device first, so that the panel cannot act on it. */
+function reloadPhone(phoneWindow: Window, parameters: Record<string, string>): void {
+  delete phoneWindow.previewDevice;
+  phoneWindow.location.replace(createPhoneUrl(parameters));
+}
+
 /** The phone in a frame of its own, which gives the app a phone-sized window, and the panel. */
 export function Workbench({ parameters }: { parameters: Record<string, string> }): ReactElement {
   const [frame, setFrame] = useState<HTMLIFrameElement | null>(null);
@@ -20,7 +26,10 @@ export function Workbench({ parameters }: { parameters: Record<string, string> }
         {phoneWindow?.previewDevice ? (
           <SimulatorPanel
             device={phoneWindow.previewDevice}
-            onReload={(changes) => phoneWindow.location.replace(createPhoneUrl(changes))}
+            onReload={(changes) => {
+              reloadPhone(phoneWindow, changes);
+              refreshView();
+            }}
           />
         ) : (
           <p>Starting…</p>

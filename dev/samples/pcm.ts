@@ -33,7 +33,7 @@ export function synthesizeSpeech(text: string): Float32Array {
 }
 
 /** Returns the average power in dBFS. */
-export function measureLevelDb(pcm: Float32Array): number {
+function measureLevelDb(pcm: Float32Array): number {
   return 10 * Math.log10(pcm.reduce((sum, value) => sum + value * value, 0) / pcm.length);
 }
 

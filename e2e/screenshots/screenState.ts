@@ -9,5 +9,7 @@ export interface ScreenState {
   scenario: ScenarioName;
   /** Overrides the scenario's local time. */
   now?: string;
+  /** True for a failure state, in which the app logs the error. */
+  hasErrorLog?: boolean;
   reachState?: (preview: PreviewPage) => Promise<unknown>;
 }
