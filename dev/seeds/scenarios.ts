@@ -9,6 +9,8 @@ export interface Scenario {
   /** Without settings, the scenario is a fresh install that has been granted no permission. */
   settings?: Partial<Settings>;
   nightCount?: number;
+  /** Per night. */
+  motionEventCount?: number;
   /** The local start time of a night that is still open. */
   goodNightAt?: string;
   isDatabaseUnreadable?: boolean;
@@ -48,7 +50,8 @@ export const SCENARIOS = {
   missedAlarm: { ...OPEN_NIGHT, now: MORNING },
   morning: { ...IN_USE, now: MORNING },
   oneNight: { now: MORNING, settings: { wakeTime: '06:30' }, nightCount: 1 },
-  tenYears: { ...IN_USE, now: MORNING, nightCount: 3650 },
+  oneMonth: { ...IN_USE, now: MORNING, nightCount: 30, motionEventCount: 42 },
+  tenYears: { ...IN_USE, now: MORNING, nightCount: 3650, motionEventCount: 42 },
   polarNight: { now: '2027-12-21T21:30', settings: { ...SETTINGS, lat: 69.6492 }, nightCount: 5 },
   travel: { ...IN_USE, now: EVENING, settings: { ...SETTINGS, tz: 'Antarctica/Troll' } },
   databaseError: { now: EVENING, isDatabaseUnreadable: true },

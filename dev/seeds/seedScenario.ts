@@ -46,7 +46,7 @@ export async function seedScenario(
   database: Database,
   device: FakeDevice,
 ): Promise<void> {
-  const { settings, nightCount = 0, goodNightAt } = scenario;
+  const { settings, nightCount = 0, motionEventCount, goodNightAt } = scenario;
   if (settings) {
     const now = device.clock.getNow();
     const lastWakeDate = getLocalDate(subHours(goodNightAt ?? now, SEEDED_UP_HOUR));
@@ -60,6 +60,7 @@ export async function seedScenario(
       settings,
       lastWakeDate,
       nightCount,
+      motionEventCount,
     });
   }
   if (goodNightAt)
