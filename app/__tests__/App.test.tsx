@@ -34,6 +34,19 @@ describe('a database that does not open', () => {
     expect(screen.getByText('7:00')).toBeOnTheScreen();
   });
 
+  test('does not keep a tap from stopping the backup', async () => {
+    allowErrorLog();
+    const app = await renderNight();
+    app.killApp();
+    await app.jumpClockTo('2027-02-09T07:21');
+    app.device.sqlStorage.isOpenFailing = true;
+    app.device.alarmScheduler.tapNotification();
+
+    await app.relaunchApp();
+
+    expect(app.device.alarmScheduler.records).toEqual([]);
+  });
+
   test('leaves the backup of an open night scheduled', async () => {
     allowErrorLog();
     const app = await renderNight();

@@ -121,7 +121,7 @@ export const bookmarks = sqliteTable(
   ],
 );
 
-/** The dates on which the weekday alarm must not ring. */
-export const dismissedDates = sqliteTable('dismissed_dates', {
+export const dismissals = sqliteTable('dismissals', {
   date: text().primaryKey(),
+  expiresAt: instant().notNull(),
 });

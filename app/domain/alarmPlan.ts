@@ -1,5 +1,6 @@
 import { createNightAlarm, getAlarmSubject, type Alarm } from './alarm';
 import type { DevicePlatform } from './deviceConditions';
+import { isAlarmDismissed } from './dismissal';
 import type { Night } from './night';
 import { HOUR_MS } from './units';
 import { planWeekdayAlarms, type WeekdayAlarmInputs } from './weekdayAlarms';
@@ -48,16 +49,17 @@ function findOrphanAlarm(alarms: Alarm[], inputs: AlarmPlanInputs): Alarm | null
   return nightAlarms.find((alarm) => !knownNightIds.includes(getAlarmSubject(alarm))) ?? null;
 }
 
-function isDueWeekdayAlarm(alarm: Alarm, { dismissedDates, now }: AlarmPlanInputs): boolean {
-  const isDismissed = dismissedDates.includes(getAlarmSubject(alarm));
-  return alarm.kind === 'weekday' && alarm.fireAt <= now && !isDismissed;
+function isDueWeekdayAlarm(alarm: Alarm, { dismissals, now }: AlarmPlanInputs): boolean {
+  return alarm.kind === 'weekday' && alarm.fireAt <= now && !isAlarmDismissed(alarm, dismissals);
+}
+
+export function isAlarmExpired(alarm: Alarm, now: Date): boolean {
+  return now.getTime() - alarm.fireAt.getTime() >= DUE_ALARM_RETENTION_MS;
 }
 
 /** Compares the OS's scheduled and delivered existingAlarms with the alarms that must exist. */
 export function computeAlarmPlan(inputs: AlarmPlanInputs, existingAlarms: Alarm[]): AlarmPlan {
-  const recentAlarms = existingAlarms.filter(
-    (alarm) => inputs.now.getTime() - alarm.fireAt.getTime() < DUE_ALARM_RETENTION_MS,
-  );
+  const recentAlarms = existingAlarms.filter((alarm) => !isAlarmExpired(alarm, inputs.now));
   const orphanAlarm = findOrphanAlarm(recentAlarms, inputs);
   const retainedAlarms = recentAlarms.filter(
     (alarm) => alarm === orphanAlarm || isDueWeekdayAlarm(alarm, inputs),

@@ -1,4 +1,5 @@
 import { createWeekdayAlarm, type Alarm } from './alarm';
+import { isAlarmDismissed, type Dismissal } from './dismissal';
 import {
   addLocalDays,
   getInstantOnDate,
@@ -19,7 +20,7 @@ type WeekdaySettings = Pick<Settings, 'wakeTime' | 'backupDays'>;
 export interface WeekdayAlarmInputs {
   settings: WeekdaySettings;
   openNight: Night | null;
-  dismissedDates: readonly LocalDate[];
+  dismissals: readonly Dismissal[];
   now: Date;
 }
 
@@ -45,28 +46,30 @@ function getReplacedDate(night: Night | null): LocalDate | null {
 
 /** Returns the next alarmCount weekday alarms in chronological order. */
 export function planWeekdayAlarms(inputs: WeekdayAlarmInputs, alarmCount: number): Alarm[] {
-  const { settings, openNight, dismissedDates, now } = inputs;
+  const { settings, openNight, dismissals, now } = inputs;
   if (settings.backupDays.length === 0) return [];
-  const excludedDates = [...dismissedDates, getReplacedDate(openNight)];
+  const replacedDate = getReplacedDate(openNight);
   const alarms: Alarm[] = [];
   for (let date = getLocalDate(now); alarms.length < alarmCount; date = addLocalDays(date, 1)) {
-    if (hasFutureAlarm(settings, date, now) && !excludedDates.includes(date)) {
-      alarms.push(createWeekdayAlarm(date, getFireAt(settings, date)));
-    }
+    if (date === replacedDate || !hasFutureAlarm(settings, date, now)) continue;
+    const alarm = createWeekdayAlarm(date, getFireAt(settings, date));
+    if (!isAlarmDismissed(alarm, dismissals)) alarms.push(alarm);
   }
   return alarms;
 }
 
 /** Returns the dismissed dates whose alarm would still be ahead, in chronological order. */
-export function listSkippedDates(inputs: WeekdayAlarmInputs): LocalDate[] {
-  const { settings, dismissedDates, now } = inputs;
-  return dismissedDates.filter((date) => hasFutureAlarm(settings, date, now)).sort();
+export function listSkippedDates({ settings, dismissals, now }: WeekdayAlarmInputs): LocalDate[] {
+  const dates = dismissals.map((dismissal) => dismissal.date);
+  return dates.filter((date) => hasFutureAlarm(settings, date, now)).sort();
 }
 
-/** Returns the date whose weekday alarm is dismissed by getting up at upAt. */
-export function getDateToDismiss(settings: WeekdaySettings, upAt: Date): LocalDate | null {
-  const date = getLocalDate(upAt);
-  if (upAt >= getInstantOnDate(date, CUTOFF_MINUTES_OF_DAY)) return date;
-  const remainingMs = getFireAt(settings, date).getTime() - upAt.getTime();
-  return remainingMs >= 0 && remainingMs <= EARLY_DISMISSAL_WINDOW_MS ? date : null;
+/** Getting up dismisses that date from 03:00 on, and at any time an alarm due within 3 hours. */
+export function listDatesToDismiss(settings: WeekdaySettings, upAt: Date): LocalDate[] {
+  const upDate = getLocalDate(upAt);
+  return [upDate, addLocalDays(upDate, 1)].filter((date) => {
+    const remainingMs = getFireAt(settings, date).getTime() - upAt.getTime();
+    const isDueSoon = remainingMs >= 0 && remainingMs <= EARLY_DISMISSAL_WINDOW_MS;
+    return isDueSoon || upAt >= getInstantOnDate(date, CUTOFF_MINUTES_OF_DAY);
+  });
 }

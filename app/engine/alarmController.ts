@@ -1,6 +1,7 @@
-import { deleteDismissedDate, insertDismissedDate } from 'app/db/dismissedDates';
+import { deleteDismissal, saveDismissal } from 'app/db/dismissals';
 import { createTestAlarm, getAlarmSubject, isSameAlarm, type Alarm } from 'app/domain/alarm';
-import { getNightBackup, type AlarmPlanInputs } from 'app/domain/alarmPlan';
+import { getNightBackup, isAlarmExpired, type AlarmPlanInputs } from 'app/domain/alarmPlan';
+import { createDismissal, type Dismissal } from 'app/domain/dismissal';
 import type { LocalDate } from 'app/domain/localDate';
 import { SECOND_MS } from 'app/domain/units';
 import { createEmitter } from 'app/emitter';
@@ -19,7 +20,7 @@ const logger = createLogger('alarmController');
 const TEST_ALARM_DELAY_MS = 10 * SECOND_MS;
 
 export interface AlarmSnapshot extends ReconciliationResult {
-  dismissedDates: LocalDate[];
+  dismissals: Dismissal[];
   /** An alarm that rang and awaits acknowledgement. The open night's own backup is not included. */
   firedAlarm: Alarm | null;
   /** True when a tap on the notification has already stopped firedAlarm. */
@@ -27,7 +28,7 @@ export interface AlarmSnapshot extends ReconciliationResult {
 }
 
 const EMPTY_ALARM_SNAPSHOT: AlarmSnapshot = {
-  dismissedDates: [],
+  dismissals: [],
   firedAlarm: null,
   isFiredAlarmStopped: false,
   hasWeekdayAlarmFailure: false,
@@ -46,9 +47,9 @@ export class AlarmController {
   constructor(
     private readonly context: EngineContext,
     private readonly nightController: NightController,
-    storedState: { dismissedDates: LocalDate[]; recentNightIds: string[] },
+    storedState: { dismissals: Dismissal[]; recentNightIds: string[] },
   ) {
-    this.snapshot = { ...EMPTY_ALARM_SNAPSHOT, dismissedDates: storedState.dismissedDates };
+    this.snapshot = { ...EMPTY_ALARM_SNAPSHOT, dismissals: storedState.dismissals };
     this.knownNightIds = new Set(storedState.recentNightIds);
     this.reconciler = createAlarmReconciler(context, {
       getInputs: () => this.getPlanInputs(),
@@ -76,20 +77,32 @@ export class AlarmController {
     void this.reconciler.reconcileAlarms();
   }
 
-  setDateDismissed(date: LocalDate, isDismissed: boolean): void {
+  dismissWeekdayAlarm(date: LocalDate): void {
     const { database, writer } = this.context;
-    const otherDates = this.snapshot.dismissedDates.filter((other) => other !== date);
-    this.updateSnapshot({ dismissedDates: isDismissed ? [...otherDates, date] : otherDates });
-    const writeDate = isDismissed ? insertDismissedDate : deleteDismissedDate;
-    void writer.runWrite(`dismissed date ${date}`, () => writeDate(database, date));
-    this.reconcileAlarms();
+    const dismissal = createDismissal(date);
+    void writer.runWrite(`dismissal ${date}`, () => saveDismissal(database, dismissal));
+    this.replaceDismissals(date, [dismissal]);
+  }
+
+  restoreWeekdayAlarm(date: LocalDate): void {
+    const { database, writer } = this.context;
+    void writer.runWrite(`dismissal ${date}`, () => deleteDismissal(database, date));
+    this.replaceDismissals(date, []);
+  }
+
+  /** Closes the screen of an alarm that rang long ago and was never acknowledged. */
+  handleForeground(): void {
+    const { firedAlarm } = this.snapshot;
+    if (firedAlarm && isAlarmExpired(firedAlarm, this.context.services.clock.getNow())) {
+      this.updateSnapshot({ firedAlarm: null });
+    }
   }
 
   /** Stops a ringing alarm, or cancels an orphan. A weekday alarm does not ring again that day. */
   async stopAlarm(alarm: Alarm): Promise<void> {
     this.lastStoppedAlarm = alarm;
     const cancellation = this.reconciler.cancelAlarm(alarm);
-    if (alarm.kind === 'weekday') this.setDateDismissed(getAlarmSubject(alarm), true);
+    if (alarm.kind === 'weekday') this.dismissWeekdayAlarm(getAlarmSubject(alarm));
     else this.reconcileAlarms();
     await cancellation;
     if (this.snapshot.firedAlarm?.id === alarm.id)
@@ -112,6 +125,12 @@ export class AlarmController {
   async cancelAllAlarms(): Promise<void> {
     await this.reconciler.cancelAllAlarms();
     this.updateSnapshot(EMPTY_ALARM_SNAPSHOT);
+  }
+
+  private replaceDismissals(date: LocalDate, replacements: Dismissal[]): void {
+    const otherDismissals = this.snapshot.dismissals.filter((dismissal) => dismissal.date !== date);
+    this.updateSnapshot({ dismissals: [...otherDismissals, ...replacements] });
+    this.reconcileAlarms();
   }
 
   private handleBackupResult(backup: Alarm, isScheduled: boolean): void {
@@ -141,7 +160,7 @@ export class AlarmController {
       settings: getSettings(),
       openNight,
       storedBackupAt,
-      dismissedDates: this.snapshot.dismissedDates,
+      dismissals: this.snapshot.dismissals,
       now: services.clock.getNow(),
       platform: services.system.platform,
       knownNightIds: [...this.knownNightIds],

@@ -1,12 +1,16 @@
 import { isSameAlarm, type Alarm } from 'app/domain/alarm';
 import { computeAlarmPlan, getNightBackup, type AlarmPlanInputs } from 'app/domain/alarmPlan';
 import { createLogger } from 'app/logger';
-import { createSerialQueue } from 'app/serialQueue';
+import { createSerialQueue, type EnqueueTask } from 'app/serialQueue';
 import type { AlarmText } from 'app/services/alarmScheduler';
 
 import type { EngineContext } from './engineContext';
+import { rejectOnTimeout } from './timeout';
 
 const logger = createLogger('alarmReconciler');
+
+/** A call that the OS never answers must not block the later ones. */
+const TASK_TIMEOUT_SEC = 15;
 
 export interface ReconciliationResult {
   hasWeekdayAlarmFailure: boolean;
@@ -34,8 +38,10 @@ export function createAlarmReconciler(
   { services, t }: EngineContext,
   { getInputs, onBackupResult, onAlarmFired, onResult }: AlarmReconcilerOptions,
 ): AlarmReconciler {
-  const { alarmScheduler } = services;
-  const enqueueTask = createSerialQueue();
+  const { alarmScheduler, clock } = services;
+  const enqueueSerially = createSerialQueue();
+  const enqueueTask: EnqueueTask = (task) =>
+    enqueueSerially(() => rejectOnTimeout(clock, task(), TASK_TIMEOUT_SEC));
   /** The notification body of each alarm that this process has scheduled. */
   const bodiesByAlarmId = new Map<string, string>();
 

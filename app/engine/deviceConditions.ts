@@ -2,28 +2,36 @@ import type { DeviceConditions } from 'app/domain/deviceConditions';
 import { createLogger } from 'app/logger';
 import type { Services } from 'app/services/services';
 
+import { rejectOnTimeout } from './timeout';
+
 const logger = createLogger('deviceConditions');
 
-async function readOrNull<Value>(name: string, read: () => Promise<Value>): Promise<Value | null> {
+const READ_TIMEOUT_SEC = 2;
+
+async function readOrNull<Value>(
+  { clock }: Services,
+  name: string,
+  reading: Promise<Value>,
+): Promise<Value | null> {
   try {
-    return await read();
+    return await rejectOnTimeout(clock, reading, READ_TIMEOUT_SEC);
   } catch (error) {
     logger.logError(`Reading ${name} failed`, error);
     return null;
   }
 }
 
-export function readMediaVolume({ deviceStatus }: Services): Promise<number | null> {
-  return readOrNull('mediaVolume', () => deviceStatus.getMediaVolume());
+export function readMediaVolume(services: Services): Promise<number | null> {
+  return readOrNull(services, 'mediaVolume', services.deviceStatus.getMediaVolume());
 }
 
 export async function readDeviceConditions(services: Services): Promise<DeviceConditions> {
   const { alarmScheduler, deviceStatus } = services;
   const [notificationPermission, mediaVolume, isSilentMode, battery] = await Promise.all([
-    readOrNull('notificationPermission', () => alarmScheduler.getPermission()),
+    readOrNull(services, 'notificationPermission', alarmScheduler.getPermission()),
     readMediaVolume(services),
-    readOrNull('isSilentMode', () => deviceStatus.getSilentMode()),
-    readOrNull('battery', () => deviceStatus.getBatteryStatus()),
+    readOrNull(services, 'isSilentMode', deviceStatus.getSilentMode()),
+    readOrNull(services, 'battery', deviceStatus.getBatteryStatus()),
   ]);
   return { notificationPermission, mediaVolume, isSilentMode, battery };
 }

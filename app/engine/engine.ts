@@ -1,9 +1,8 @@
-import { listDismissedDates } from 'app/db/dismissedDates';
+import { listActiveDismissals } from 'app/db/dismissals';
 import { findOpenNight, listRecentNightIds } from 'app/db/nights';
-import { addLocalDays, getLocalDate } from 'app/domain/localDate';
 import type { Night } from 'app/domain/night';
 import type { Settings } from 'app/domain/settings';
-import { getDateToDismiss } from 'app/domain/weekdayAlarms';
+import { listDatesToDismiss } from 'app/domain/weekdayAlarms';
 import { createLogger } from 'app/logger';
 
 import { AlarmController } from './alarmController';
@@ -14,8 +13,6 @@ import { NightController } from './nightController';
 const logger = createLogger('engine');
 
 const RECENT_NIGHT_COUNT = 20;
-/** A zone change can move the local date back by up to two days. */
-const DISMISSAL_LOOKBACK_DAYS = 2;
 
 /** What runs with the screen off. */
 export interface Engine {
@@ -30,23 +27,22 @@ export interface Engine {
 export async function startEngine(context: EngineContext): Promise<Engine> {
   const { services, database, writer, getSettings } = context;
   const { clock, lifecycle, audioOutput } = services;
-  const firstDate = addLocalDays(getLocalDate(clock.getNow()), -DISMISSAL_LOOKBACK_DAYS);
-  const [openNight, recentNightIds, dismissedDates] = await Promise.all([
+  const [openNight, recentNightIds, dismissals] = await Promise.all([
     findOpenNight(database),
     listRecentNightIds(database, RECENT_NIGHT_COUNT),
-    listDismissedDates(database, firstDate),
+    listActiveDismissals(database, clock.getNow()),
   ]);
   const nightController = new NightController(context, () => alarmController.reconcileAlarms());
   const alarmController: AlarmController = new AlarmController(context, nightController, {
     recentNightIds,
-    dismissedDates,
+    dismissals,
   });
 
   function completeNight(upAt: Date = clock.getNow()): Night | null {
     const night = nightController.getSnapshot().openNight;
     if (!night) return null;
-    const dismissedDate = night.isNap ? null : getDateToDismiss(getSettings(), upAt);
-    if (dismissedDate) alarmController.setDateDismissed(dismissedDate, true);
+    const dates = night.isNap ? [] : listDatesToDismiss(getSettings(), upAt);
+    dates.forEach((date) => alarmController.dismissWeekdayAlarm(date));
     return nightController.endNight(upAt);
   }
 
@@ -60,7 +56,6 @@ export async function startEngine(context: EngineContext): Promise<Engine> {
 
   function runMaintenance(): void {
     alarmController.reconcileAlarms();
-    writer.retryFailedWrites();
     logger.logRejection('cleanUpClips failed', cleanUpClips(context));
   }
 
@@ -70,7 +65,9 @@ export async function startEngine(context: EngineContext): Promise<Engine> {
   alarmController.subscribeToAlarmEvents();
   runMaintenance();
   lifecycle.subscribe((isForeground) => {
+    writer.retryFailedWrites();
     if (!isForeground) return;
+    alarmController.handleForeground();
     nightController.handleForeground();
     runMaintenance();
   });

@@ -1,6 +1,6 @@
 import type { Database } from 'app/db/database';
-import type { Translate } from 'app/i18n/translator';
 import type { Settings } from 'app/domain/settings';
+import type { Translate } from 'app/i18n/translator';
 import type { Services } from 'app/services/services';
 
 import type { RetryingWriter } from './retryingWriter';

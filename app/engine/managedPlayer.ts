@@ -50,9 +50,10 @@ export function createManagedPlayer(
 
   function handleStatus(status: PlayerStatus): void {
     if (status.error !== null) {
+      // A player that was working is replaced at the next call.
+      backoffCallCount = hasFailure ? Math.min(loadFailureCount, MAX_BACKOFF_CALL_COUNT) : 0;
       reportFailure(status.error);
       release();
-      backoffCallCount = Math.min(loadFailureCount, MAX_BACKOFF_CALL_COUNT);
       loadFailureCount += 1;
     } else if (status.isPlaying) {
       hasFailure = false;

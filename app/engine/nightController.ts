@@ -1,5 +1,10 @@
 import type { NapMinutes, Night } from 'app/domain/night';
-import { hasBackupFired, isAlarmMissed, isNightExpired } from 'app/domain/nightTimeline';
+import {
+  computeWarblerDueAt,
+  hasBackupFired,
+  isAlarmMissed,
+  isNightExpired,
+} from 'app/domain/nightTimeline';
 import { closeNight, createNight, rescheduleNight, snoozeNight } from 'app/domain/nightTransitions';
 import { MINUTE_MS } from 'app/domain/units';
 import { computeNextWakeAt } from 'app/domain/wakeTime';
@@ -13,7 +18,7 @@ import { deleteNightWithoutClips, storeBookmark, storeNight } from './nightStora
 const logger = createLogger('nightController');
 
 const MIN_LOGGED_DURATION_MS = 10 * MINUTE_MS;
-/** The time without player events after which a return to the foreground counts as a relaunch. */
+/** The time without player events after which the next timer tick counts as a relaunch. */
 const SUSPENSION_THRESHOLD_MS = MINUTE_MS;
 const BACKUP_RESULT_TIMEOUT_SEC = 5;
 const RETRY_INTERVAL_SEC = 60;
@@ -125,24 +130,29 @@ export class NightController {
 
   handleForeground(): void {
     const night = this.snapshot.openNight;
-    if (!night) return;
-    const now = this.getNow();
-    const silenceMs = now.getTime() - (this.session?.getLastPlayerEventMs() ?? now.getTime());
-    if (isNightExpired(night, now)) this.endNight(null);
-    else if (silenceMs > SUSPENSION_THRESHOLD_MS && isAlarmMissed(night, now)) this.markMissed();
+    if (night && isNightExpired(night, this.getNow())) this.endNight(null);
     else this.session?.applyChanges();
   }
 
-  private handleSecond(now: Date): void {
+  private handleSecond(now: Date, sincePlayerEventMs: number): void {
     const night = this.requireNight();
+    const wasSuspended = sincePlayerEventMs > SUSPENSION_THRESHOLD_MS;
+    if (isNightExpired(night, now)) this.endNight(null);
+    else if (wasSuspended && isAlarmMissed(night, now)) this.markMissed();
+    else this.maintainBackup(night, now);
+  }
+
+  private maintainBackup(night: Night, now: Date): void {
+    const { backupState } = night;
     this.secondCount += 1;
-    if (isNightExpired(night, now)) {
-      this.endNight(null);
-    } else if (night.backupState === 'pending' && this.secondCount > BACKUP_RESULT_TIMEOUT_SEC) {
+    if (backupState === 'pending' && this.secondCount > BACKUP_RESULT_TIMEOUT_SEC) {
       this.updateNight({ backupState: 'failed' });
+    } else if (backupState === 'cancelled' && now < computeWarblerDueAt(night)) {
+      // The clock was set back, so the warbler that cancelled the backup came too early.
+      this.replanNight({ ...night, backupState: 'pending' });
     } else if (this.secondCount % RETRY_INTERVAL_SEC === 0) {
       this.context.writer.retryFailedWrites();
-      if (night.backupState === 'failed') this.onBackupChange();
+      if (backupState === 'failed') this.onBackupChange();
     }
   }
 
@@ -164,7 +174,7 @@ export class NightController {
       getNight: () => this.requireNight(),
       updateNight: (changes) => this.updateNight(changes),
       onAudioStateChange: (audioState) => this.updateSnapshot(audioState),
-      onSecond: (now) => this.handleSecond(now),
+      onSecond: (now, sincePlayerEventMs) => this.handleSecond(now, sincePlayerEventMs),
     });
     this.session.applyChanges();
   }

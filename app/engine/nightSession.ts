@@ -27,7 +27,7 @@ interface NightSessionOptions {
   updateNight: (changes: Partial<Night>) => void;
   onAudioStateChange: (audioState: AudioState) => void;
   /** Called once a second, before the audio is updated. It may stop the session. */
-  onSecond: (now: Date) => void;
+  onSecond: (now: Date, sincePlayerEventMs: number) => void;
 }
 
 /** The audio and the recorders of one open night in one process. */
@@ -35,8 +35,6 @@ export interface NightSession {
   /** Applies a change of the night or the settings without waiting for the next second. */
   applyChanges: () => void;
   setSleepSoundMuted: (isMuted: boolean) => void;
-  /** Returns the time of the latest player status event, which stop when the app is suspended. */
-  getLastPlayerEventMs: () => number;
   stop: () => void;
 }
 
@@ -75,7 +73,7 @@ export function createNightSession(
   }
 
   function handleSecond(now: Date): void {
-    options.onSecond(now);
+    options.onSecond(now, now.getTime() - lastPlayerEventMs);
     if (isStopped) return;
     if (!isCaptureTime(now)) clipRecorder?.stop();
 
@@ -149,7 +147,6 @@ export function createNightSession(
   return {
     applyChanges,
     setSleepSoundMuted,
-    getLastPlayerEventMs: () => lastPlayerEventMs,
     stop: () => {
       audio.release();
       unsubscribeFromClock();

@@ -8,8 +8,8 @@ type WriteOperation = () => Promise<void>;
 
 /** Persists state whose in-memory copy is already in effect, and keeps failed writes for a retry. */
 export interface RetryingWriter {
-  /** Resolves to whether operation succeeded. A later write with the same key supersedes it. */
-  runWrite: (key: string, operation: WriteOperation) => Promise<boolean>;
+  /** Never rejects. A later write with the same key supersedes a failed one. */
+  runWrite: (key: string, operation: WriteOperation) => Promise<void>;
   retryFailedWrites: () => void;
   discardFailedWrites: () => void;
   /** After each write, reports whether any write awaits a retry. */
@@ -21,20 +21,17 @@ export function createRetryingWriter(): RetryingWriter {
   const latestOperations = new Map<string, WriteOperation>();
   const failedKeys = new Set<string>();
 
-  async function runWrite(key: string, operation: WriteOperation): Promise<boolean> {
+  async function runWrite(key: string, operation: WriteOperation): Promise<void> {
     latestOperations.set(key, operation);
     try {
       await operation();
       failedKeys.delete(key);
       if (latestOperations.get(key) === operation) latestOperations.delete(key);
-      return true;
     } catch (error) {
       logger.logError(`Write of ${key} failed`, error);
       failedKeys.add(key);
-      return false;
-    } finally {
-      emitter.emit(failedKeys.size > 0);
     }
+    emitter.emit(failedKeys.size > 0);
   }
 
   return {

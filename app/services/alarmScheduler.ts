@@ -29,6 +29,6 @@ export interface AlarmScheduler {
   getScheduledAlarms: () => Promise<Alarm[]>;
   /** Returns the delivered alarms with fireAt >= since whose notification has not been removed. */
   getFiredAlarmsSince: (since: Date) => Promise<Alarm[]>;
-  /** Also reports, as 'opened', the notification tap that launched the app. */
+  /** The first call synchronously reports the notification tap that launched the app. */
   subscribe: (listener: (event: AlarmEvent) => void) => Unsubscribe;
 }

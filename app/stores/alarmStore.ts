@@ -30,8 +30,8 @@ export function createAlarmStore(
 
   const store = createStore<AlarmState>(() => ({
     ...alarmController.getSnapshot(),
-    dismissWeekdayAlarm: (date) => alarmController.setDateDismissed(date, true),
-    restoreWeekdayAlarm: (date) => alarmController.setDateDismissed(date, false),
+    dismissWeekdayAlarm: (date) => alarmController.dismissWeekdayAlarm(date),
+    restoreWeekdayAlarm: (date) => alarmController.restoreWeekdayAlarm(date),
     reconcileAlarms: () => alarmController.reconcileAlarms(),
     stopAlarm: (alarm) => alarmController.stopAlarm(alarm),
     acknowledgeFiredAlarm: () => alarmController.acknowledgeFiredAlarm(),

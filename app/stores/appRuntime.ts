@@ -54,15 +54,11 @@ export async function createAppRuntime(
   const { showToast } = toastStore.getState();
   const writer = createRetryingWriter();
 
-  async function saveValues(key: string, operation: () => Promise<void>): Promise<void> {
-    if (!(await writer.runWrite(key, operation))) showToast(t('errors.saveFailed'));
-  }
-
   const settingsStore = createPersistedStore(settings, (values) => {
-    void saveValues('settings', () => saveSettings(database, values));
+    void writer.runWrite('settings', () => saveSettings(database, values));
   });
   const flagsStore = createPersistedStore(flags, (values) => {
-    void saveValues('flags', () => services.flagStorage.writeFlags(values));
+    void writer.runWrite('flags', () => services.flagStorage.writeFlags(values));
   });
   const getSettings = (): Settings => settingsStore.getState().values;
   const engine = await startEngine({ services, database, writer, t, getSettings });
@@ -71,15 +67,18 @@ export async function createAppRuntime(
     showToast(t('errors.playbackFailed')),
   );
   const { stopPlayback } = playbackStore.getState();
-  const nightStore = createNightStore(engine, stopPlayback);
+  const nightStore = createNightStore(engine, services, stopPlayback);
   const alarmStore = createAlarmStore(engine, services);
   settingsStore.subscribe((_, previous) => engine.handleSettingsChange(previous.values));
-  writer.subscribe((hasWriteFailure) => nightStore.setState({ hasWriteFailure }));
+  writer.subscribe((hasWriteFailure) => {
+    nightStore.setState({ hasWriteFailure });
+    // Night mode shows the failure without a toast, which would light up the room.
+    if (hasWriteFailure && !nightStore.getState().openNight) showToast(t('errors.saveFailed'));
+  });
 
+  /** Every step runs, also when another one fails. */
   async function deleteAllData(): Promise<void> {
     stopPlayback();
-    engine.nightController.cancelNight();
-    await database.reset();
     writer.discardFailedWrites();
     settingsStore.setState({ values: DEFAULT_SETTINGS });
     flagsStore.setState({ values: DEFAULT_FLAGS });
@@ -87,7 +86,7 @@ export async function createAppRuntime(
       engine.alarmController.cancelAllAlarms(),
       services.clipStorage.deleteAllFiles(),
       services.flagStorage.deleteFlags(),
-      queryClient.resetQueries(),
+      database.reset().then(() => queryClient.resetQueries()),
     ]);
   }
 

@@ -30,6 +30,14 @@ async function openRuntime(services: Services, { translator }: LocaleState): Pro
   }
 }
 
+/** Stops the alarm whose notification launched the app, when no engine can start to do so. */
+function cancelOpenedAlarm({ alarmScheduler }: Services): void {
+  const unsubscribe = alarmScheduler.subscribe(({ alarm }) => {
+    logger.logRejection(`Cancelling ${alarm.id} failed`, alarmScheduler.cancelAlarm(alarm.id));
+  });
+  unsubscribe();
+}
+
 function createLaunchStore(services: Services): StoreApi<LaunchState> {
   const localeStore = createLocaleStore(services);
 
@@ -44,6 +52,7 @@ function createLaunchStore(services: Services): StoreApi<LaunchState> {
     } catch (error) {
       logger.logError('Launch failed', error);
       store.setState({ isLaunching: false, hasFailed: true });
+      cancelOpenedAlarm(services);
     }
   }
 

@@ -38,8 +38,8 @@ function selectPromptKind(
   const canPrompt = permission === 'undetermined' || permission === 'denied';
   if (canPrompt && !flags.hasAskedNotifications) return 'notifications';
   if (napMinutes === null && !flags.hasAskedCapture && !settings.captureEnabled) return 'capture';
-  const { dismissedDates } = alarmStore.getState();
-  const inputs = { settings, dismissedDates, openNight: null, now: services.clock.getNow() };
+  const { dismissals } = alarmStore.getState();
+  const inputs = { settings, dismissals, openNight: null, now: services.clock.getNow() };
   return listNightWarnings(conditions, napMinutes, inputs).length > 0 ? 'warnings' : null;
 }
 

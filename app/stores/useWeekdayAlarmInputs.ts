@@ -10,7 +10,7 @@ export function useWeekdayAlarmInputs(): WeekdayAlarmInputs {
   return {
     settings: { wakeTime, backupDays },
     openNight: useNightStore((state) => state.openNight),
-    dismissedDates: useAlarmStore((state) => state.dismissedDates),
+    dismissals: useAlarmStore((state) => state.dismissals),
     now: useNow(MINUTE_MS),
   };
 }

@@ -68,6 +68,11 @@ export class FakeAudioPlayer implements AudioPlayer {
     this.host.removePlayer(this);
   };
 
+  failPlayback(error: string): void {
+    this.state = 'failed';
+    this.emitStatus({ error });
+  }
+
   advancePlayback(elapsedMs: number): void {
     if (this.state !== 'playing') return;
     this.positionSec += elapsedMs / SECOND_MS;

@@ -41,11 +41,11 @@ export class PreviewDevice extends FakeDevice {
     const { scenario, now, language, os, clock, closed, panel } = Object.fromEntries(
       new URLSearchParams(location.search),
     );
-    if (scenario) await this.loadScenario(scenario, now);
-    else restoreDeviceState(this);
+    if (!scenario) restoreDeviceState(this);
     if (language) this.localization.languageTags = [language];
     if (clock) this.localization.uses24HourClock = clock === '24';
     if (os) this.system.platform = os === 'android' ? 'android' : 'ios';
+    if (scenario) await this.loadScenario(scenario, now);
     this.isAppRunning = closed === undefined;
     history.replaceState(null, '', panel ? `?panel=${panel}` : location.pathname);
     this.startClock();

@@ -1,6 +1,8 @@
 import { createWeekdayAlarm } from 'app/domain/alarm';
+import { resolveLocale } from 'app/domain/language';
 import { getUtcOffsetMinutes } from 'app/domain/localDate';
 import type { Settings } from 'app/domain/settings';
+import { createTranslator } from 'app/i18n/translator';
 import type { FakeDevice } from 'dev/fakes/FakeDevice';
 
 export interface Scenario {
@@ -68,9 +70,10 @@ export const SCENARIOS = {
   weekdayAlarm: {
     ...IN_USE,
     now: '2027-02-12T06:30:10',
-    configureDevice: ({ alarmScheduler }) => {
+    configureDevice: ({ alarmScheduler, localization }) => {
+      const { t } = createTranslator(resolveLocale(localization.languageTags).language);
       const alarm = createWeekdayAlarm('2027-02-12', new Date('2027-02-12T06:30'));
-      const text = { title: 'Time to get up', body: 'Tap to stop the alarm.' };
+      const text = t('notifications.weekday', { returnObjects: true });
       alarmScheduler.records = [{ alarm, text, state: 'delivered' }];
     },
   },

@@ -1,5 +1,6 @@
 import { createWeekdayAlarm } from 'app/domain/alarm';
 import { computeAlarmPlan } from 'app/domain/alarmPlan';
+import { createDismissal } from 'app/domain/dismissal';
 
 const DUE_ALARM = createWeekdayAlarm('2027-02-09', new Date('2027-02-09T07:00Z'));
 
@@ -8,7 +9,7 @@ function computePlanAt(time, dismissedDates = []) {
     platform: 'ios',
     settings: { wakeTime: '07:00', backupDays: [2] },
     now: new Date(`2027-02-09T${time}`),
-    dismissedDates,
+    dismissals: dismissedDates.map(createDismissal),
     openNight: null,
     storedBackupAt: null,
     knownNightIds: [],

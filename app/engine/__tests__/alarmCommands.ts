@@ -38,7 +38,7 @@ const USER_ACTIONS = {
     return alarm && [getAlarmSubject(alarm)];
   },
   undoSkip: ({ alarmStore }, simulation) => {
-    const date = alarmStore.getState().dismissedDates.at(-1);
+    const date = alarmStore.getState().dismissals.at(-1)?.date;
     simulation.silencedSubjects.delete(date);
     if (date) alarmStore.getState().restoreWeekdayAlarm(date);
   },

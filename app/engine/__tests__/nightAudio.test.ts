@@ -236,3 +236,17 @@ describe('a sound that fails to load', () => {
     expect(runtime.nightStore.getState().hasAudioFailure).toBe(true);
   });
 });
+
+test('the ramp starts after the only player of a locked phone has failed twice', async () => {
+  allowErrorLog();
+  const { device } = await startTestNight({ settings: { sleepTimerMinutes: 30 } });
+  device.lockScreen();
+  for (const time of ['2027-02-09T01:00', '2027-02-09T04:00']) {
+    await device.jumpClockTo(time);
+    device.audioOutput.players.forEach((player) => player.failPlayback('Decoder error'));
+  }
+
+  await device.jumpClockTo('2027-02-09T07:10');
+
+  expect(device.audioOutput.listAudibleSources()).toEqual(['dawnChorus']);
+});

@@ -65,7 +65,16 @@ test('a night that rings for 12 hours is abandoned', async () => {
   expect(await device.listNights()).toMatchObject([{ state: 'abandoned' }]);
 });
 
-test('an app that iOS suspended past the backup plays nothing when it is opened', async () => {
+test.each([
+  ['the foreground event', ({ lifecycle }) => lifecycle.setForeground(true)],
+  [
+    'a timer tick',
+    ({ clock }) => {
+      clock.areTimersRunning = () => true;
+      clock.setTime(clock.nowMs + 1000);
+    },
+  ],
+])('an app that iOS suspended past the backup plays nothing on %s', async (_, resumeApp) => {
   allowErrorLog();
   const { device } = await startTestNight({ platform: 'ios' });
   device.lockScreen();
@@ -73,7 +82,7 @@ test('an app that iOS suspended past the backup plays nothing when it is opened'
   await device.jumpClockTo('2027-02-09T07:40');
   device.audioOutput.endInterruption({ shouldResume: false });
 
-  device.lifecycle.setForeground(true);
+  resumeApp(device);
 
   expect(device.audioOutput.players).toEqual([]);
 });
@@ -90,6 +99,15 @@ describe('a change of the clock or the zone', () => {
     expect(await device.listNights()).toMatchObject([
       { ringStartAt: new Date('2027-02-09T06:00Z') },
     ]);
+  });
+
+  test('schedules the backup again when the clock is set back after the warbler', async () => {
+    const { device } = await startTestNight({ now: '2027-02-09T06:58' });
+    await device.advanceClockTo('2027-02-09T07:20:40');
+
+    await device.jumpClockTo('2027-02-09T06:21');
+
+    expect(device.alarmScheduler.getPendingTimes()).toEqual([new Date('2027-02-09T07:21')]);
   });
 
   test('starts the ramp on time after the clock was set back', async () => {

@@ -185,3 +185,40 @@ describe('a wake time that daylight saving repeats', () => {
     expect(device.alarmScheduler.getFiredTimes()).toEqual([]);
   });
 });
+
+test('getting up just before midnight dismisses an alarm that is due just after it', async () => {
+  const { device, runtime } = await startTestNight({
+    settings: { ...settings, wakeTime: '00:30' },
+  });
+
+  runtime.nightStore.getState().completeNight();
+  await flushPromises();
+
+  expect(getNextAlarmAt(device)).toEqual(new Date('2027-02-10T00:30'));
+});
+
+test('a date that was dismissed in Tokyo rings again across the date line', async () => {
+  const { device, runtime } = await startTestNight({ timeZone: 'Asia/Tokyo', settings });
+  await device.jumpClockTo('2027-02-09T07:10');
+  runtime.nightStore.getState().completeNight();
+  await device.jumpClockTo('2027-02-09T18:30');
+  setTimeZone('Pacific/Honolulu');
+
+  await device.launchRuntime();
+
+  expect(getNextAlarmAt(device)).toEqual(new Date('2027-02-09T07:00-10:00'));
+});
+
+test('a scheduler call that hangs does not block later changes', async () => {
+  allowErrorLog();
+  const { device, runtime } = await launchTestRuntime({ settings });
+  jest
+    .spyOn(device.alarmScheduler, 'getFiredAlarmsSince')
+    .mockReturnValueOnce(new Promise(() => {}));
+  device.lifecycle.setForeground(true);
+  runtime.nightStore.getState().startNight(null);
+
+  await device.advanceClockTo('2027-02-08T23:00:20');
+
+  expect(getNextAlarmAt(device)).toEqual(new Date('2027-02-09T07:21'));
+});

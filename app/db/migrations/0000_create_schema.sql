@@ -31,8 +31,9 @@ CREATE UNIQUE INDEX `clips_filePath_unique` ON `clips` (`filePath`);--> statemen
 CREATE INDEX `clips_night_id_started_at` ON `clips` (`nightId`,`startedAt`);--> statement-breakpoint
 CREATE INDEX `clips_started_at` ON `clips` (`startedAt`);--> statement-breakpoint
 CREATE INDEX `clips_starred_started_at` ON `clips` (`starred`,`startedAt`);--> statement-breakpoint
-CREATE TABLE `dismissed_dates` (
-	`date` text PRIMARY KEY NOT NULL
+CREATE TABLE `dismissals` (
+	`date` text PRIMARY KEY NOT NULL,
+	`expiresAt` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `motion_events` (
