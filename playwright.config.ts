@@ -16,7 +16,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      executablePath: which.sync(String(process.env.CHROMIUM_PATH ?? 'chromium')),
       // These draw text as a phone does.
       args: ['--disable-lcd-text', '--font-render-hinting=none'],
     },

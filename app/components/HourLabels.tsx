@@ -6,10 +6,15 @@ import { useLocale } from 'app/stores/hooks';
 import { fontFamilies } from 'app/theme/typography';
 
 const LABELLED_HOURS = [0, 3, 6, 9, 12, 15, 18, 21];
-const FONT_SIZE = 12;
+
+interface HourLabelsProps {
+  radius: number;
+  color: string;
+  fontSize?: number;
+}
 
 /** The hour figures of a 24-hour ring, as an SVG group around the origin. */
-export function HourLabels({ radius, color }: { radius: number; color: string }): ReactElement {
+export function HourLabels({ radius, color, fontSize = 12 }: HourLabelsProps): ReactElement {
   const uses24HourClock = useLocale((state) => state.uses24HourClock);
   return (
     <G>
@@ -19,10 +24,10 @@ export function HourLabels({ radius, color }: { radius: number; color: string })
           <SvgText
             key={hour}
             x={x}
-            y={y + FONT_SIZE * 0.35}
+            y={y + fontSize * 0.35}
             fill={color}
             fontFamily={fontFamilies.figure}
-            fontSize={FONT_SIZE}
+            fontSize={fontSize}
             textAnchor="middle"
           >
             {String(uses24HourClock ? hour : hour % 12 || 12)}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { getAlarmSubject, type Alarm } from 'app/domain/alarm';
 import { addLocalDays, getLocalDate, type LocalDate } from 'app/domain/localDate';
@@ -14,6 +14,9 @@ import { sharedStyles } from 'app/theme/sharedStyles';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+
+/** With less room than this for the text, the buttons move to their own line. */
+const MIN_STATUS_WIDTH = 100;
 
 interface StatusRowProps extends Pick<ViewProps, 'style'> {
   title: string;
@@ -103,9 +106,10 @@ function StatusRow({
   actions,
   style,
 }: StatusRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.row, style]}>
-      <View accessible style={styles.status}>
+      <View accessible style={[styles.status, { flexBasis: MIN_STATUS_WIDTH * fontScale }]}>
         <Icon
           name={isFailure ? 'shield-off' : 'shield'}
           size={15}
@@ -133,13 +137,11 @@ function StatusRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
-  status: { ...sharedStyles.row, flexShrink: 1, gap: 8, paddingVertical: 4 },
+  status: { ...sharedStyles.row, flexGrow: 1, flexShrink: 1, gap: 8, paddingVertical: 4 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    flexGrow: 1,
     flexShrink: 1,
-    justifyContent: 'flex-end',
   },
   action: { paddingHorizontal: 8 },
 });

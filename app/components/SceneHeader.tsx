@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getMinutesOfDay } from 'app/domain/timeOfDay';
 import { MINUTE_MS } from 'app/domain/units';
 import { useNow } from 'app/stores/useNow';
-import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
 import { ClockText } from './ClockText';
 import { Text } from './Text';
+import { useIsShortWindow } from './useIsShortWindow';
 
 /** A greeting, the current time and a caption, for the screens of a ringing alarm. */
 export function SceneHeader({ title, caption }: { title: string; caption: string }): ReactElement {
   const now = useNow(MINUTE_MS);
-  const isShort = useWindowDimensions().height < layout.shortBreakpoint;
+  const isShort = useIsShortWindow();
   return (
     <View style={[styles.header, { paddingTop: isShort ? 8 : 36 }]}>
       <Text role="heading" variant="heading" size={isShort ? 22 : 28} align="center">

@@ -7,6 +7,7 @@ import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
 import { SunriseScene, type SceneProps } from './art/SunriseScene';
+import { useIsShortWindow } from './useIsShortWindow';
 import { useLayoutSize } from './useLayoutSize';
 
 const MIN_STAGE_HEIGHT = 120;
@@ -21,7 +22,7 @@ interface SceneScreenProps extends SceneProps {
 /** A full screen with a header, the warbler's scene and controls below it. */
 export function SceneScreen(props: SceneScreenProps): ReactElement {
   const { width, height } = useWindowDimensions();
-  const isPhoneLandscape = width > height && height < layout.shortBreakpoint;
+  const isPhoneLandscape = useIsShortWindow() && width > height;
   return isPhoneLandscape ? <SideBySideLayout {...props} /> : <StackedLayout {...props} />;
 }
 

@@ -8,8 +8,8 @@ import { layout } from 'app/theme/layout';
 import { usePalette } from 'app/theme/palette';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
-import { createAdjustableProps } from './adjustableProps';
 import { Icon } from './Icon';
+import { useAdjustableProps } from './useAdjustableProps';
 
 const SCREEN_READER_STEP = 0.05;
 
@@ -32,6 +32,9 @@ export function VolumeSlider({
 }: VolumeSliderProps): ReactElement {
   const palette = usePalette();
   const { formatPercent } = useFormatters();
+  const adjustableProps = useAdjustableProps((direction) =>
+    commitVolume(volume + direction * SCREEN_READER_STEP),
+  );
 
   function commitVolume(value: number): void {
     // The native slider reports 32-bit floats, which can fall just outside the range.
@@ -42,9 +45,7 @@ export function VolumeSlider({
 
   return (
     <View
-      {...createAdjustableProps((direction) =>
-        commitVolume(volume + direction * SCREEN_READER_STEP),
-      )}
+      {...adjustableProps}
       aria-label={label}
       aria-valuetext={formatPercent(volume)}
       style={sharedStyles.row}

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { computeWarblerDueAt } from 'app/domain/nightTimeline';
 import type { WakeStyle } from 'app/domain/ramp';
+import { MINUTE_MS } from 'app/domain/units';
 import { computeNextWakeAt, serializeWakeTime } from 'app/domain/wakeTime';
-import { useFormatters, useServices } from 'app/stores/hooks';
+import { useFormatters } from 'app/stores/hooks';
+import { useNow } from 'app/stores/useNow';
 
 import { TimeSheet } from './TimeSheet';
 
@@ -24,10 +26,9 @@ export function WakeTimeSheet({
 }: WakeTimeSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime, formatTimeUntil } = useFormatters();
-  const { clock } = useServices();
+  const now = useNow(MINUTE_MS);
 
   function describeTime(minutesOfDay: number): string {
-    const now = clock.getNow();
     const wakeAt = computeNextWakeAt(serializeWakeTime(minutesOfDay), now);
     return t('knob.typedTimeSummary', {
       duration: formatTimeUntil(wakeAt, now),

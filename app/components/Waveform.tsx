@@ -8,8 +8,8 @@ import { resampleLevels } from 'app/domain/waveformLevels';
 import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
-import { createAdjustableProps } from './adjustableProps';
 import { Touchable } from './Touchable';
+import { useAdjustableProps } from './useAdjustableProps';
 import { useLayoutSize } from './useLayoutSize';
 
 const BAR_PITCH = 5;
@@ -54,6 +54,9 @@ export function Waveform({
   isDisabled,
 }: WaveformProps): ReactElement {
   const { width, handleLayout } = useLayoutSize();
+  const adjustableProps = useAdjustableProps((direction) =>
+    onSeek(clampValue((progress ?? 0) + direction * SEEK_STEP, 0, 1)),
+  );
   const pressX = useRef(0);
   const bars = useMemo(
     () => (
@@ -68,9 +71,7 @@ export function Waveform({
 
   return (
     <Touchable
-      {...createAdjustableProps((direction) =>
-        onSeek(clampValue((progress ?? 0) + direction * SEEK_STEP, 0, 1)),
-      )}
+      {...adjustableProps}
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}

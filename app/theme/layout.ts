@@ -11,6 +11,4 @@ export const layout = {
   maxActionWidth: 420,
   /** Above this window width, a screen may use two columns. */
   wideBreakpoint: 700,
-  /** Below this window height, large figures shrink. */
-  shortBreakpoint: 600,
 } as const;

@@ -22,7 +22,9 @@ const SAFE_AREA_INSETS = {
 };
 const STATUS_BAR_INSETS = { top: 20 };
 
-const { LOCALE = 'en-GB', VIEWPORT = '390x844', CLOCK = '24' } = process.env;
+const LOCALE = process.env.LOCALE ?? 'en-GB';
+const VIEWPORT = process.env.VIEWPORT ?? '390x844';
+const CLOCK = process.env.CLOCK ?? '24';
 const [width, height] = VIEWPORT.split('x').map(Number);
 
 test.use({ viewport: { width, height }, deviceScaleFactor: 2 });

@@ -23,6 +23,7 @@ const SUN = { cx: 151, cy: 92, r: 75 };
 const HALO_RADII = [99, 126];
 const SUNRISE_DISTANCE = 215;
 
+const MAX_SCALE = 1.5;
 const FADE_CONFIG = { duration: 1500, reduceMotion: ReduceMotion.Never };
 
 export interface SceneProps {
@@ -50,7 +51,7 @@ export const SunriseScene = memo(function SunriseScene({
   headerHeight,
 }: SunriseSceneProps): ReactElement {
   const { width } = useWindowDimensions();
-  const scale = Math.min(stageWidth / ARTWORK.width, stageHeight / ARTWORK.height);
+  const scale = Math.min(stageWidth / ARTWORK.width, stageHeight / ARTWORK.height, MAX_SCALE);
   const sunriseDistance = useReduceMotion() ? 0 : SUNRISE_DISTANCE * scale;
   const darkness = useDerivedValue(() => withTiming((1 - daylight) ** 2, FADE_CONFIG));
   const sunStyle = useAnimatedStyle(() => ({

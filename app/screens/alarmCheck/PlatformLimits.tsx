@@ -11,6 +11,7 @@ const LIMITS = {
     { name: 'iosSilent', icon: 'bell-off' },
     { name: 'iosFocus', icon: 'moon' },
     { name: 'iosRepeat', icon: 'repeat' },
+    { name: 'iosAlarmCount', icon: 'calendar' },
   ],
   android: [
     { name: 'androidDoNotDisturb', icon: 'moon' },

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from 'app/components/Icon';
-import { Text } from 'app/components/Text';
 import { Touchable } from 'app/components/Touchable';
 import { colors, type ColorName } from 'app/theme/colors';
 import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
+
+import { SkyCaption } from './SkyCaption';
 
 interface ChipProps {
   icon: IconName;
@@ -26,9 +27,9 @@ export function Chip({ icon, iconColor, label, settingName, onPress }: ChipProps
     >
       <View style={styles.chip}>
         <Icon name={icon} size={15} color={iconColor} />
-        <Text variant="caption" style={sharedStyles.shrink}>
+        <SkyCaption color="text" style={sharedStyles.shrink}>
           {label}
-        </Text>
+        </SkyCaption>
       </View>
     </Touchable>
   );

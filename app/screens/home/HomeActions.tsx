@@ -5,8 +5,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from 'app/components/Button';
 import { NextAlarmRow } from 'app/components/NextAlarmRow';
+import { colors } from 'app/theme/colors';
 
-const BUTTON_GAP = 10;
+const BUTTON_GAP = 8;
 const MIN_BUTTON_WIDTH = 125;
 
 interface HomeActionsProps {
@@ -45,6 +46,13 @@ export function HomeActions({ onGoodNight, onNap }: HomeActionsProps): ReactElem
 
 const styles = StyleSheet.create({
   secondaryRow: { flexDirection: 'row', flexWrap: 'wrap', gap: BUTTON_GAP, paddingTop: BUTTON_GAP },
-  secondaryButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 },
-  nextAlarm: { marginTop: 2, marginBottom: -10, paddingLeft: 8 },
+  secondaryButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 },
+  nextAlarm: {
+    marginTop: 4,
+    marginBottom: -12,
+    paddingLeft: 14,
+    paddingRight: 6,
+    borderRadius: 22,
+    backgroundColor: colors.scrim,
+  },
 });

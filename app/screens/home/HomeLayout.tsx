@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Landscape } from 'app/components/art/Landscape';
 import { RIDGES_HEIGHT } from 'app/components/art/Ridges';
+import { useIsShortWindow } from 'app/components/useIsShortWindow';
 import { useLayoutSize } from 'app/components/useLayoutSize';
 import { clampValue } from 'app/domain/range';
 import { layout } from 'app/theme/layout';
@@ -13,9 +14,8 @@ import type { SkyTheme } from 'app/theme/skies';
 
 import { Dial } from './dial/Dial';
 
-const MIN_DIAL_SIZE = 216;
+const MIN_DIAL_SIZE = 186;
 const MAX_DIAL_SIZE = 420;
-const SIDE_MARGIN = 20;
 /** How far the ridges continue behind the buttons. */
 const RIDGE_OVERLAP = 26;
 
@@ -38,23 +38,30 @@ export function HomeLayout({
   onTypeTime,
 }: HomeLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { handleLayout: handleDialLayout, ...dialArea } = useLayoutSize();
   const { handleLayout: handleActionsLayout, height: actionsHeight } = useLayoutSize();
   const [scrollGesture] = useState(() => Gesture.Native());
+  const isShort = useIsShortWindow();
+  const sideMargin = isShort ? 10 : 20;
   const isWide = width > layout.wideBreakpoint || width > height;
+  // With large text the dial stays readable, and the screen scrolls instead.
+  const minDialSize = MIN_DIAL_SIZE * clampValue(fontScale, 1, 1.5);
   const dialSize = clampValue(
     Math.min(dialArea.width - layout.margin, dialArea.height),
-    MIN_DIAL_SIZE,
+    minDialSize,
     MAX_DIAL_SIZE,
   );
   const safeAreaStyle = {
-    paddingTop: insets.top + 2,
-    paddingLeft: insets.left + SIDE_MARGIN,
-    paddingRight: insets.right + SIDE_MARGIN,
+    paddingTop: insets.top,
+    paddingLeft: insets.left + sideMargin,
+    paddingRight: insets.right + sideMargin,
   };
   const dial = (
-    <View onLayout={handleDialLayout} style={styles.dialArea}>
+    <View
+      onLayout={handleDialLayout}
+      style={[styles.dialArea, { minWidth: minDialSize, minHeight: minDialSize }]}
+    >
       <View style={[styles.dial, { top: (dialArea.height - dialSize) * (isWide ? 0.5 : 0.1) }]}>
         <Dial size={dialSize} scrollGesture={scrollGesture} onTypeTime={onTypeTime} />
       </View>
@@ -86,7 +93,9 @@ export function HomeLayout({
             </View>
           ) : (
             <>
-              <View style={[styles.textInset, styles.sunTimes]}>{sunTimes}</View>
+              <View style={[styles.textInset, { paddingTop: isShort ? 2 : layout.gap }]}>
+                {sunTimes}
+              </View>
               {dial}
               {chips}
               <View onLayout={handleActionsLayout} style={styles.actions}>
@@ -104,16 +113,10 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1 },
   textInset: { paddingHorizontal: 4 },
-  sunTimes: { paddingTop: layout.gap },
-  dialArea: {
-    ...sharedStyles.center,
-    flexGrow: 1,
-    minWidth: MIN_DIAL_SIZE,
-    minHeight: MIN_DIAL_SIZE,
-  },
+  dialArea: { ...sharedStyles.center, flexGrow: 1 },
   // The dial is out of the flow, so that its size does not change the area that determines it.
   dial: { position: 'absolute' },
-  actions: { ...sharedStyles.actionColumn, paddingTop: 8, paddingBottom: layout.gap },
+  actions: { ...sharedStyles.actionColumn, paddingTop: 3, paddingBottom: layout.gap },
   columns: {
     flexGrow: 1,
     flexDirection: 'row',

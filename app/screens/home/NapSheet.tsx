@@ -30,7 +30,12 @@ export function NapSheet({ onStart, onClose }: NapSheetProps): ReactElement {
   }
 
   return (
-    <Sheet title={t('nap.title')} description={t('nap.description')} onClose={onClose}>
+    <Sheet
+      title={t('nap.title')}
+      description={t('nap.description')}
+      onClose={onClose}
+      footer={<Button label={t('nap.start')} onPress={handleStart} />}
+    >
       <View role="radiogroup" aria-label={t('nap.length')} style={styles.options}>
         {NAP_MINUTES.map((minutes) => {
           const isSelected = minutes === napMinutes;
@@ -54,7 +59,6 @@ export function NapSheet({ onStart, onClose }: NapSheetProps): ReactElement {
         })}
       </View>
       <ScheduleTimes napMinutes={napMinutes} />
-      <Button label={t('nap.start')} onPress={handleStart} />
     </Sheet>
   );
 }

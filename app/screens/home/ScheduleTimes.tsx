@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ClockText } from 'app/components/ClockText';
+import { Text } from 'app/components/Text';
 import type { NapMinutes } from 'app/domain/night';
 import { computeBackupAt, computeWarblerDueAt } from 'app/domain/nightTimeline';
 import { computeWakeAt } from 'app/domain/nightTransitions';
@@ -10,8 +12,6 @@ import { MINUTE_MS } from 'app/domain/units';
 import { useSettings } from 'app/stores/hooks';
 import { useNow } from 'app/stores/useNow';
 import { layout } from 'app/theme/layout';
-import { ClockText } from 'app/components/ClockText';
-import { Text } from 'app/components/Text';
 
 /** The times of the birds, the warbler and the backup, for a night or a nap that starts now. */
 export function ScheduleTimes({ napMinutes }: { napMinutes: NapMinutes | null }): ReactElement {

@@ -10,6 +10,8 @@ import { getSeason, getSeasonIndexOnDate } from 'app/domain/season';
 import { useFormatters, useLocale } from 'app/stores/hooks';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
+import { SkyCaption } from './SkyCaption';
+
 export function SeasonHeader({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -29,12 +31,12 @@ export function SeasonHeader({ date }: { date: LocalDate }): ReactElement {
         <HelpButton title={t('tabs.clock')} text={t('home.help')} />
         <CurrentMoon size={30} />
       </View>
-      <Text variant="caption" color="textOnSky" style={styles.subtitle}>
+      <SkyCaption style={styles.subtitle}>
         {t('home.dateAndSeason', {
           date: formatDate(date, 'weekdayDayMonthShort'),
           meaning: season.meaning[language],
         })}
-      </Text>
+      </SkyCaption>
     </View>
   );
 }

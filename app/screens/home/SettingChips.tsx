@@ -47,5 +47,5 @@ function StyleChip({ onPress }: { onPress: () => void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', justifyContent: 'center', gap: 8, marginHorizontal: -12 },
+  chips: { flexDirection: 'row', justifyContent: 'center', flexWrap: 'wrap', columnGap: 6 },
 });

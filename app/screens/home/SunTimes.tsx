@@ -11,6 +11,7 @@ import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
 import { Chip } from './Chip';
+import { SkyCaption } from './SkyCaption';
 
 interface SunTimesProps {
   /** null without a location. */
@@ -28,7 +29,7 @@ export function SunTimes({ sunEvents, now }: SunTimesProps): ReactElement {
     <View>
       {sunEvents && <SunEvents sunEvents={sunEvents} now={now} />}
       {(!sunEvents || hasZoneChanged) && (
-        <View style={sharedStyles.row}>
+        <View style={sharedStyles.center}>
           <Chip
             icon={sunEvents ? 'map-pin' : 'sunrise'}
             iconColor="accent"
@@ -95,9 +96,7 @@ function SunEvent({ icon, title, caption, isTrailing = false }: SunEventProps): 
           {title}
         </Text>
       </View>
-      <Text variant="caption" color="textOnSky" align={isTrailing ? 'right' : 'left'}>
-        {caption}
-      </Text>
+      <SkyCaption align={isTrailing ? 'right' : 'left'}>{caption}</SkyCaption>
     </View>
   );
 }

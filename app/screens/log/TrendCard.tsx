@@ -81,6 +81,6 @@ export function EmptyTrendCard({
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  plot: { flexGrow: 1, minHeight: 44, marginTop: 6 },
+  plot: { height: 50, marginTop: 'auto', paddingTop: 6 },
   emptyCard: { flexGrow: 1, justifyContent: 'space-between', gap: 6 },
 });

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ClockText } from 'app/components/ClockText';
 import { CurrentMoon } from 'app/components/CurrentMoon';
 import { Icon } from 'app/components/Icon';
 import { Text } from 'app/components/Text';
 import { Touchable } from 'app/components/Touchable';
+import { useIsShortWindow } from 'app/components/useIsShortWindow';
 import type { Night } from 'app/domain/night';
 import { computeWarblerDueAt } from 'app/domain/nightTimeline';
 import { getMinutesOfDay } from 'app/domain/timeOfDay';
@@ -14,7 +15,6 @@ import { MINUTE_MS } from 'app/domain/units';
 import { useFormatters } from 'app/stores/hooks';
 import { useNow } from 'app/stores/useNow';
 import { colors } from 'app/theme/colors';
-import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
 export function NightClock({
@@ -25,11 +25,14 @@ export function NightClock({
   onChangeTime: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
+  const { formatTime, formatTimeUntil } = useFormatters();
   const now = useNow(MINUTE_MS);
-  const isShort = useWindowDimensions().height < layout.shortBreakpoint;
+  const isShort = useIsShortWindow();
   const wakeText = t('nightMode.birdsBeginAt', { time: formatTime(night.wakeAt) });
-  const warblerText = t('schedule.warblerAt', { time: formatTime(computeWarblerDueAt(night)) });
+  const detailText = [
+    t('knob.timeUntil', { duration: formatTimeUntil(night.wakeAt, now) }),
+    t('schedule.warblerAt', { time: formatTime(computeWarblerDueAt(night)) }),
+  ].join(' · ');
   const schedule = (
     <View style={styles.schedule}>
       <View style={styles.wakeRow}>
@@ -39,8 +42,8 @@ export function NightClock({
         </Text>
         {!night.isNap && <Icon name="chevron-right" size={16} color="nightText" />}
       </View>
-      <Text variant="caption" color="nightText">
-        {warblerText}
+      <Text variant="caption" color="nightText" align="center">
+        {detailText}
       </Text>
     </View>
   );
@@ -53,7 +56,7 @@ export function NightClock({
         schedule
       ) : (
         <Touchable
-          aria-label={[wakeText, warblerText, t('nightMode.changeTime')].join(', ')}
+          aria-label={[wakeText, detailText, t('nightMode.changeTime')].join(', ')}
           onPress={onChangeTime}
           style={styles.scheduleButton}
         >

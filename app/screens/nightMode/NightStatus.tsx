@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CONDITION_ICONS, useConditionTitle } from 'app/components/ConditionCallout';
-import { Icon, type IconName } from 'app/components/Icon';
 import { SLEEP_SOUND_ICONS } from 'app/components/sound/soundIcons';
-import { Text } from 'app/components/Text';
-import { Touchable } from 'app/components/Touchable';
+import { getAlarmSubject } from 'app/domain/alarm';
 import { getAlarmReadiness, type ConditionName } from 'app/domain/deviceConditions';
 import type { Night } from 'app/domain/night';
+import { DISTANT_WAKE_TIME_MS } from 'app/domain/nightWarnings';
+import { planWeekdayAlarms } from 'app/domain/weekdayAlarms';
 import { useAlarmStore, useFormatters, useNightStore } from 'app/stores/hooks';
 import { useDeviceConditions } from 'app/stores/useDeviceConditions';
 import { useTaskRunner } from 'app/stores/useTaskRunner';
-import { layout } from 'app/theme/layout';
-import { sharedStyles } from 'app/theme/sharedStyles';
+import { useWeekdayAlarmInputs } from 'app/stores/useWeekdayAlarmInputs';
+
+import { StatusLine } from './StatusLine';
 
 /** Silent mode is left out, because iOS reports it falsely during capture. */
 const SHOWN_CONDITIONS: ConditionName[] = ['volumeMuted', 'volumeLow', 'batteryLow', 'notCharging'];
@@ -29,6 +30,7 @@ export function NightStatus({ night }: { night: Night }): ReactElement {
     <View style={styles.list}>
       <SleepSoundLine night={night} />
       <BackupLine night={night} isPermitted={conditions?.notificationPermission === 'granted'} />
+      <ScheduleWarnings night={night} />
       {night.captureState !== 'off' && (
         <StatusLine
           icon={isRecording ? 'mic' : 'mic-off'}
@@ -104,33 +106,35 @@ function BackupLine({ night, isPermitted }: { night: Night; isPermitted: boolean
   );
 }
 
-interface StatusLineProps {
-  icon: IconName;
-  text: string;
-  isWarning?: boolean;
-  onPress?: () => void;
-}
-
-function StatusLine({ icon, text, isWarning = false, onPress }: StatusLineProps): ReactElement {
-  const color = isWarning ? 'danger' : 'nightText';
-  const line = (
-    <View style={styles.line}>
-      <Icon name={icon} size={16} color={color} />
-      <Text size={14} color={color} style={sharedStyles.shrink}>
-        {text}
-      </Text>
-    </View>
-  );
-  if (!onPress) return line;
+/** A change of the wake time can bring about either case after the bedtime warnings. */
+function ScheduleWarnings({ night }: { night: Night }): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime, formatTimeUntil } = useFormatters();
+  const dismissWeekdayAlarm = useAlarmStore((state) => state.dismissWeekdayAlarm);
+  const inputs = useWeekdayAlarmInputs();
+  const [nextAlarm] = planWeekdayAlarms(inputs, 1);
+  const isDistant = night.wakeAt.getTime() - inputs.now.getTime() > DISTANT_WAKE_TIME_MS;
+  const duration = formatTimeUntil(night.wakeAt, inputs.now);
   return (
-    <Touchable aria-label={text} onPress={onPress} style={styles.touchTarget}>
-      {line}
-    </Touchable>
+    <>
+      {isDistant && (
+        <StatusLine
+          isWarning
+          icon="clock"
+          text={t('bedtime.warnings.distantWakeTime.title', { duration })}
+        />
+      )}
+      {night.backupState === 'scheduled' && nextAlarm && nextAlarm.fireAt < night.backupAt && (
+        <StatusLine
+          icon="bell"
+          text={t('nightMode.weekdayAlarm', { time: formatTime(nextAlarm.fireAt) })}
+          onPress={() => dismissWeekdayAlarm(getAlarmSubject(nextAlarm))}
+        />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   list: { alignSelf: 'center', maxWidth: '100%' },
-  line: { ...sharedStyles.row, gap: 10, paddingVertical: 5 },
-  touchTarget: { justifyContent: 'center', minHeight: layout.minTouchSize },
 });

@@ -15,6 +15,7 @@ import type { ScreenProps } from 'app/navigation/routes';
 import { useFormatters } from 'app/stores/hooks';
 import { useNightDetail } from 'app/stores/nightHistoryQueries';
 import { useToday } from 'app/stores/useToday';
+import { useIsShortWindow } from 'app/components/useIsShortWindow';
 import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
@@ -55,7 +56,7 @@ export function NightRingScreen({ route, navigation }: ScreenProps<'NightRing'>)
 
 function NightContent({ detail }: { detail: NightDetail }): ReactElement {
   const { width, height } = useWindowDimensions();
-  const hasTwoColumns = width > layout.wideBreakpoint && height < layout.shortBreakpoint;
+  const hasTwoColumns = useIsShortWindow() && width > layout.wideBreakpoint;
   const availableSize = Math.min(width - 2 * layout.margin, height / 2);
   return (
     <View style={hasTwoColumns ? styles.columns : sharedStyles.stack}>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Landscape } from 'app/components/art/Landscape';
@@ -13,6 +13,7 @@ import { NightBookmarkCard } from 'app/components/NightBookmarkCard';
 import { NightClipsCard } from 'app/components/NightClipsCard';
 import { NightSummaryCard } from 'app/components/NightSummaryCard';
 import { Text } from 'app/components/Text';
+import { useIsShortWindow } from 'app/components/useIsShortWindow';
 import { getLocalDate } from 'app/domain/localDate';
 import type { Night } from 'app/domain/night';
 import { useFormatters, useNightStore } from 'app/stores/hooks';
@@ -80,7 +81,7 @@ function SummaryHeader({ night }: { night: Night }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const insets = useSafeAreaInsets();
-  const isShort = useWindowDimensions().height < layout.shortBreakpoint;
+  const isShort = useIsShortWindow();
   const date = getLocalDate(night.upAt ?? night.wakeAt, night.endUtcOffsetMinutes);
   return (
     <View style={{ paddingTop: insets.top + 8, paddingBottom: isShort ? 104 : 124 }}>

@@ -73,7 +73,11 @@ export function WarningsSheet({ prompt, onStart, onClose }: WarningsSheetProps):
     warnings.length > 0 ? 'bedtime.warnings.startAnyway' : 'bedtime.warnings.start',
   );
   return (
-    <Sheet title={t('bedtime.warnings.title')} onClose={onClose}>
+    <Sheet
+      title={t('bedtime.warnings.title')}
+      onClose={onClose}
+      footer={<Button icon="moon" label={startLabel} onPress={onStart} />}
+    >
       <RowList>
         {warnings.map(renderWarning)}
         {warnings.length === 0 && (
@@ -86,7 +90,6 @@ export function WarningsSheet({ prompt, onStart, onClose }: WarningsSheetProps):
         )}
         {batteryHint && <ConditionCallout name={batteryHint} conditions={conditions} />}
       </RowList>
-      <Button icon="moon" label={startLabel} onPress={onStart} />
     </Sheet>
   );
 }

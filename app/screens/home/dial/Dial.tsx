@@ -54,7 +54,7 @@ export function Dial({ size, scrollGesture, onTypeTime }: DialProps): ReactEleme
 
   return (
     <View style={[sharedStyles.center, { width: size, height: size }]}>
-      <SunRing key={getUtcOffsetMinutes(now)} date={getLocalDate(now)} />
+      <SunRing key={getUtcOffsetMinutes(now)} date={getLocalDate(now)} scale={scale} />
       <SleepArc now={now} wakeMinutes={wakeMinutes} />
       <Knob scale={scale} dragOptions={dragOptions} onTypeTime={onTypeTime} />
       <RingMarker scale={scale} dragOptions={dragOptions} />

@@ -9,8 +9,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useHaptics } from 'app/stores/useHaptics';
 import { useUpdateSettings } from 'app/stores/hooks';
+import { useHaptics } from 'app/stores/useHaptics';
 import { colors } from 'app/theme/colors';
 import { sharedStyles } from 'app/theme/sharedStyles';
 

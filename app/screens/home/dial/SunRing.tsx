@@ -1,6 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import { interpolateMagma } from 'd3-scale-chromatic';
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -54,14 +54,23 @@ function createSegmentPath({ startMinutes, lengthMinutes }: RingSegment): string
   return createArcPath(startMinutes / MINUTES_PER_DAY, sweepTurns, DIAL.ringRadius);
 }
 
-/** The parts of the dial that do not move. They render once per date and location. */
-export const SunRing = memo(function SunRing({ date }: { date: LocalDate }): ReactElement {
+/** The parts of the dial that do not move. Its colours are computed once per date and location. */
+export const SunRing = memo(function SunRing({
+  date,
+  scale,
+}: {
+  date: LocalDate;
+  scale: number;
+}): ReactElement {
   const coordinates = useCoordinates();
-  const segments = coordinates ? computeRingSegments(date, coordinates) : [];
+  const segments = useMemo(
+    () => (coordinates ? computeRingSegments(date, coordinates) : []),
+    [date, coordinates],
+  );
   return (
     <View aria-hidden style={sharedStyles.overlay}>
       <Svg width="100%" height="100%" viewBox={DIAL.viewBox} fill="none">
-        <Circle r={DIAL.ringRadius} fill={colors.background} fillOpacity={0.22} />
+        <Circle r={DIAL.ringRadius} fill={colors.background} fillOpacity={0.3} />
         <Circle
           r={DIAL.ringRadius}
           stroke={colors.text}
@@ -77,11 +86,15 @@ export const SunRing = memo(function SunRing({ date }: { date: LocalDate }): Rea
             strokeWidth={DIAL.ringWidth}
           />
         ))}
-        <HourLabels radius={DIAL.hourLabelRadius} color={colors.text} />
+        <HourLabels
+          radius={DIAL.hourLabelRadius}
+          color={colors.text}
+          fontSize={Math.max(12, 9.5 / scale)}
+        />
         <Circle
           r={DIAL.knobRadius}
           fill={colors.background}
-          fillOpacity={0.55}
+          fillOpacity={0.62}
           stroke={colors.text}
           strokeOpacity={0.18}
         />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import type { AccessibilityActionEvent, ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 
+import { useAdjustableProps } from 'app/components/useAdjustableProps';
 import { wrapValue } from 'app/domain/range';
 import { MINUTE_MS, MINUTES_PER_DAY } from 'app/domain/units';
 import { computeNextWakeAt, parseWakeTime, serializeWakeTime } from 'app/domain/wakeTime';
@@ -20,33 +21,27 @@ export function useKnobAccessibility(onTypeTime: () => void, onToggleLock: () =>
   const minutesOfDay = parseWakeTime(wakeTime);
   const time = formatTimeOfDay(minutesOfDay);
 
-  function shiftWakeTime(stepMinutes: number): void {
-    updateSettings({
-      wakeTime: serializeWakeTime(wrapValue(minutesOfDay + stepMinutes, MINUTES_PER_DAY)),
-    });
+  function shiftWakeTime(direction: number): void {
+    const shiftedMinutes = wrapValue(minutesOfDay + direction * STEP_MINUTES, MINUTES_PER_DAY);
+    if (!isLocked) updateSettings({ wakeTime: serializeWakeTime(shiftedMinutes) });
   }
 
-  function handleAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
-    if (actionName === 'toggleLock') return onToggleLock();
-    if (isLocked) return;
-    if (actionName === 'activate') onTypeTime();
-    else shiftWakeTime(actionName === 'increment' ? STEP_MINUTES : -STEP_MINUTES);
-  }
-
+  const lockAction = {
+    name: 'toggleLock',
+    label: t(isLocked ? 'knob.unlock' : 'knob.lock'),
+    onAction: onToggleLock,
+  };
+  const typeAction = { name: 'activate', label: t('knob.typeTime'), onAction: onTypeTime };
+  const adjustableProps = useAdjustableProps(
+    shiftWakeTime,
+    isLocked ? [lockAction] : [typeAction, lockAction],
+  );
   return {
-    accessible: true,
-    accessibilityRole: 'adjustable',
+    ...adjustableProps,
     'aria-label': t('knob.label'),
     'aria-valuetext': isLocked ? t('knob.lockedValue', { time }) : time,
     accessibilityHint: t('knob.timeUntil', {
       duration: formatTimeUntil(computeNextWakeAt(wakeTime, now), now),
     }),
-    accessibilityActions: [
-      { name: 'increment' },
-      { name: 'decrement' },
-      { name: 'activate', label: t('knob.typeTime') },
-      { name: 'toggleLock', label: t(isLocked ? 'knob.unlock' : 'knob.lock') },
-    ],
-    onAccessibilityAction: handleAction,
   };
 }
