@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Paragraphs } from './article/Paragraphs';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
-import { Paragraphs } from './Paragraphs';
-import { Sheet } from './Sheet';
+import { Sheet } from './sheet/Sheet';
 
 export function HelpButton({ title, text }: { title: string; text: string }): ReactElement {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { layout } from 'app/theme/layout';
 import { usePalette } from 'app/theme/palette';
 import { fontFamilies } from 'app/theme/typography';
 
+import { useAnnouncement } from './hooks/useAnnouncement';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;

@@ -9,10 +9,10 @@ import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
 import { FADE_IN, FADE_OUT } from './fadeAnimations';
+import { useAnnouncement } from './hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useAnnouncement } from './useAnnouncement';
 
 const TOAST_DURATION_MS = 7000;
 

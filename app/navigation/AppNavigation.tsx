@@ -2,7 +2,7 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SheetHost } from 'app/components/SheetHost';
+import { SheetHost } from 'app/components/sheet/SheetHost';
 import { Toast } from 'app/components/Toast';
 import { BackupAlarmScreen } from 'app/screens/backupAlarm/BackupAlarmScreen';
 import { useAlarmStore } from 'app/stores/hooks';

@@ -5,15 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from 'app/components/Button';
 import { RowList } from 'app/components/Card';
 import { SegmentedControl } from 'app/components/SegmentedControl';
-import { Sheet } from 'app/components/Sheet';
+import { Sheet } from 'app/components/sheet/Sheet';
 import { Text } from 'app/components/Text';
-import { VolumeSlider } from 'app/components/VolumeSlider';
 import { MIN_NIGHT_VOLUME, SLEEP_TIMER_MINUTES } from 'app/domain/settings';
 import { SLEEP_SOUND_IDS } from 'app/domain/sound';
 import { usePlaybackStore, useSettings, useUpdateSettings } from 'app/stores/hooks';
 
 import { SoundOption } from './SoundOption';
 import { usePlaybackCleanup } from './usePlaybackCleanup';
+import { VolumeSlider } from './VolumeSlider';
 
 export function SleepSoundSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PlayButton } from 'app/components/PlayButton';
 import type { SoundId } from 'app/domain/sound';
 import { usePlaybackStore } from 'app/stores/hooks';
+
+import { PlayButton } from './PlayButton';
 
 const DEFAULT_PREVIEW_VOLUME = 0.7;
 

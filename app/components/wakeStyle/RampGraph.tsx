@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Text as SvgText, type TextProps } from 'react-native-svg';
 
+import { useLayoutSize } from 'app/components/hooks/useLayoutSize';
 import { useReduceMotion } from 'app/components/ReduceMotionProvider';
-import { useLayoutSize } from 'app/components/useLayoutSize';
 import {
   computeRampVolume,
   RAMP_PREVIEW_DURATION_SEC,

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ArticleSection } from 'app/components/ArticleSection';
+import { ArticleSection } from 'app/components/article/ArticleSection';
 import { Card } from 'app/components/Card';
-import { LargeTypeArea, LargeTypeButton, useLargeType } from 'app/components/LargeType';
 import { Screen } from 'app/components/Screen';
+import { LargeTypeArea, LargeTypeButton, useLargeType } from 'app/components/season/LargeType';
+import { YearRing } from 'app/components/season/YearRing';
 import { Text } from 'app/components/Text';
-import { YearRing } from 'app/components/YearRing';
 import { getLocalDate } from 'app/domain/localDate';
 import { getSeasonIndexOnDate, QUARTERS, SEASON_COUNT } from 'app/domain/season';
 import { MINUTE_MS } from 'app/domain/units';

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PageIntro } from 'app/components/article/PageIntro';
 import { Callout } from 'app/components/Callout';
 import { RowCard } from 'app/components/Card';
 import { ConditionCallout } from 'app/components/ConditionCallout';
-import { PageIntro } from 'app/components/PageIntro';
 import { Screen } from 'app/components/Screen';
 import { SectionTitle } from 'app/components/SectionTitle';
 import { Text } from 'app/components/Text';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AlarmButton } from 'app/components/AlarmButton';
-import { SceneHeader } from 'app/components/SceneHeader';
-import { SceneScreen } from 'app/components/SceneScreen';
-import { useIgnoredBackButton } from 'app/components/useBackButton';
+import { useIgnoredBackButton } from 'app/components/hooks/useBackButton';
+import { AlarmButton } from 'app/components/scene/AlarmButton';
+import { SceneHeader } from 'app/components/scene/SceneHeader';
+import { SceneScreen } from 'app/components/scene/SceneScreen';
 import type { Alarm } from 'app/domain/alarm';
 import { useAlarmStore, useFormatters } from 'app/stores/hooks';
 import { useTaskRunner } from 'app/stores/useTaskRunner';

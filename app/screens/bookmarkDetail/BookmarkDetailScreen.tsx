@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from 'app/components/IconButton';
-import { LargeTypeButton } from 'app/components/LargeType';
+import { useMoonDescription } from 'app/components/moon/useMoonDescription';
 import { QueryContent } from 'app/components/QueryContent';
 import { Screen } from 'app/components/Screen';
-import { useMoonDescription } from 'app/components/useMoonDescription';
+import { LargeTypeButton } from 'app/components/season/LargeType';
 import type { Bookmark } from 'app/domain/bookmark';
 import type { LocalDate } from 'app/domain/localDate';
 import { clampValue } from 'app/domain/range';

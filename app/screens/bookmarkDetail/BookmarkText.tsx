@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RowCard } from 'app/components/Card';
-import { LargeTypeArea, useLargeType } from 'app/components/LargeType';
+import { useMoonDescription } from 'app/components/moon/useMoonDescription';
+import { LargeTypeArea, useLargeType } from 'app/components/season/LargeType';
 import { Text } from 'app/components/Text';
-import { useMoonDescription } from 'app/components/useMoonDescription';
 import type { Bookmark } from 'app/domain/bookmark';
 import type { Language } from 'app/domain/language';
 import { getSolarTermTranslation, type Season } from 'app/domain/season';

@@ -6,9 +6,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from 'app/components/Card';
 import { Icon } from 'app/components/Icon';
+import { YearRing } from 'app/components/season/YearRing';
 import { Text } from 'app/components/Text';
 import { Touchable } from 'app/components/Touchable';
-import { YearRing } from 'app/components/YearRing';
 import type { Bookmark } from 'app/domain/bookmark';
 import type { LocalDate } from 'app/domain/localDate';
 import {

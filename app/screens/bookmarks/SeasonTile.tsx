@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Gradient } from 'app/components/art/Gradient';
 import { Icon } from 'app/components/Icon';
-import { Moon } from 'app/components/Moon';
+import { Moon } from 'app/components/moon/Moon';
+import { useIsMoonMirrored } from 'app/components/moon/useIsMoonMirrored';
+import { useMoonDescription } from 'app/components/moon/useMoonDescription';
+import { VerticalText } from 'app/components/season/VerticalText';
 import { Text } from 'app/components/Text';
 import { Touchable } from 'app/components/Touchable';
-import { useIsMoonMirrored } from 'app/components/useIsMoonMirrored';
-import { useMoonDescription } from 'app/components/useMoonDescription';
-import { VerticalText } from 'app/components/VerticalText';
 import type { Bookmark } from 'app/domain/bookmark';
 import { getQuarter, type Season } from 'app/domain/season';
 import { useLocale } from 'app/stores/hooks';

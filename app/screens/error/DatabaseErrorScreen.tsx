@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from 'app/components/Button';
-import { DeleteAllSheet } from 'app/components/DeleteAllSheet';
-import { SheetHost } from 'app/components/SheetHost';
+import { DeleteAllSheet } from 'app/components/sheet/DeleteAllSheet';
+import { SheetHost } from 'app/components/sheet/SheetHost';
 
 import { ErrorLayout } from './ErrorLayout';
 

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Landscape } from 'app/components/art/Landscape';
 import { RIDGES_HEIGHT } from 'app/components/art/Ridges';
-import { useIsShortWindow } from 'app/components/useIsShortWindow';
-import { useLayoutSize } from 'app/components/useLayoutSize';
+import { useIsShortWindow } from 'app/components/hooks/useIsShortWindow';
+import { useLayoutSize } from 'app/components/hooks/useLayoutSize';
 import { clampValue } from 'app/domain/range';
 import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';

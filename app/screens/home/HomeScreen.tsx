@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
+import { WakeTimeSheet } from 'app/components/sheet/WakeTimeSheet';
 import { SleepSoundSheet } from 'app/components/sound/SleepSoundSheet';
-import { WakeTimeSheet } from 'app/components/WakeTimeSheet';
 import { getCoordinates } from 'app/domain/coordinates';
 import { getLocalDate } from 'app/domain/localDate';
 import { getNextSunEvents } from 'app/domain/sunSchedule';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from 'app/components/Button';
-import { Sheet } from 'app/components/Sheet';
+import { Sheet } from 'app/components/sheet/Sheet';
 import { Text } from 'app/components/Text';
 import { Touchable } from 'app/components/Touchable';
 import { NAP_MINUTES, type NapMinutes } from 'app/domain/night';

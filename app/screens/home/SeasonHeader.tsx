@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CurrentMoon } from 'app/components/CurrentMoon';
 import { HelpButton } from 'app/components/HelpButton';
+import { CurrentMoon } from 'app/components/moon/CurrentMoon';
 import { Text } from 'app/components/Text';
 import type { LocalDate } from 'app/domain/localDate';
 import { getSeason, getSeasonIndexOnDate } from 'app/domain/season';

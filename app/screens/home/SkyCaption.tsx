@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
+import { useIsShortWindow } from 'app/components/hooks/useIsShortWindow';
 import { Text } from 'app/components/Text';
-import { useIsShortWindow } from 'app/components/useIsShortWindow';
 
 /** Small text over the sky. In a short window it is smaller, which leaves room for the dial. */
 export function SkyCaption(props: ComponentProps<typeof Text>): ReactElement {

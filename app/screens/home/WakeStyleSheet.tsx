@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from 'app/components/Button';
-import { Sheet } from 'app/components/Sheet';
+import { Sheet } from 'app/components/sheet/Sheet';
 import { usePlaybackCleanup } from 'app/components/sound/usePlaybackCleanup';
 import { WakeStylePicker } from 'app/components/wakeStyle/WakeStylePicker';
 import { useSettings } from 'app/stores/hooks';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Callout } from 'app/components/Callout';
 import { RowCard } from 'app/components/Card';
-import { useAnnouncement } from 'app/components/useAnnouncement';
+import { useAnnouncement } from 'app/components/hooks/useAnnouncement';
 import { useServices } from 'app/stores/hooks';
 import { useTaskRunner } from 'app/stores/useTaskRunner';
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { ConfirmSheet } from 'app/components/ConfirmSheet';
+import { ConfirmSheet } from 'app/components/sheet/ConfirmSheet';
 
 /** Asks for confirmation before navigation removes the screen while isDirty is true. */
 export function UnsavedChangesGuard({ isDirty }: { isDirty: boolean }): ReactNode {

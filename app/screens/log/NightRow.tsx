@@ -3,10 +3,10 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { NightRing } from 'app/components/NightRing';
+import { NightRing } from 'app/components/ring/NightRing';
+import { useNightTexts } from 'app/components/ring/useNightTexts';
 import { Text } from 'app/components/Text';
 import { Touchable } from 'app/components/Touchable';
-import { useNightTexts } from 'app/components/useNightTexts';
 import { getMorningDate, getWakeOutcome, type NightEntry } from 'app/domain/nightHistory';
 import { estimateSleepDuration } from 'app/domain/sleepEstimate';
 import { useFormatters } from 'app/stores/hooks';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from 'app/components/Icon';
 import { SegmentedControl } from 'app/components/SegmentedControl';
-import { Sheet } from 'app/components/Sheet';
+import { Sheet } from 'app/components/sheet/Sheet';
 import { Text } from 'app/components/Text';
 import { Touchable } from 'app/components/Touchable';
 import { STATISTICS_RANGES, type StatisticsRange } from 'app/domain/trend';

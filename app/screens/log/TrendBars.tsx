@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
-import { useLayoutSize } from 'app/components/useLayoutSize';
+import { useLayoutSize } from 'app/components/hooks/useLayoutSize';
 import type { LocalDate } from 'app/domain/localDate';
 import type { TrendBucket } from 'app/domain/trend';
 import { MINUTE_MS } from 'app/domain/units';

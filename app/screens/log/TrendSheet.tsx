@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { FigureRow } from 'app/components/FigureRow';
+import { useAnnouncement } from 'app/components/hooks/useAnnouncement';
 import { IconButton } from 'app/components/IconButton';
-import { Sheet } from 'app/components/Sheet';
+import { Sheet } from 'app/components/sheet/Sheet';
 import { Text } from 'app/components/Text';
-import { useAnnouncement } from 'app/components/useAnnouncement';
 import type { TrendBucket } from 'app/domain/trend';
 import { DAY_MS, MINUTE_MS } from 'app/domain/units';
 import { useFormatters } from 'app/stores/hooks';

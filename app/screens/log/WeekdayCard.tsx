@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, RowList } from 'app/components/Card';
 import { FigureRow } from 'app/components/FigureRow';
-import { Sheet } from 'app/components/Sheet';
+import { Sheet } from 'app/components/sheet/Sheet';
 import { Text } from 'app/components/Text';
 import { Touchable } from 'app/components/Touchable';
 import { listWeekdays } from 'app/domain/localDate';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line } from 'react-native-svg';
 
-import { useLayoutSize } from 'app/components/useLayoutSize';
+import { useLayoutSize } from 'app/components/hooks/useLayoutSize';
 import { wrapValue } from 'app/domain/range';
 import { createTimeAxis } from 'app/domain/timeAxis';
 import { MINUTES_PER_DAY } from 'app/domain/units';

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AlarmButton } from 'app/components/AlarmButton';
 import { Button } from 'app/components/Button';
-import { SceneHeader } from 'app/components/SceneHeader';
-import { SceneScreen } from 'app/components/SceneScreen';
+import { AlarmButton } from 'app/components/scene/AlarmButton';
+import { SceneHeader } from 'app/components/scene/SceneHeader';
+import { SceneScreen } from 'app/components/scene/SceneScreen';
+import { UpTimeSheet } from 'app/components/sheet/UpTimeSheet';
 import { Text } from 'app/components/Text';
-import { UpTimeSheet } from 'app/components/UpTimeSheet';
 import { useFormatters, useNightStore } from 'app/stores/hooks';
 import { skies } from 'app/theme/skies';
 

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ClockText } from 'app/components/ClockText';
-import { CurrentMoon } from 'app/components/CurrentMoon';
+import { useIsShortWindow } from 'app/components/hooks/useIsShortWindow';
 import { Icon } from 'app/components/Icon';
+import { CurrentMoon } from 'app/components/moon/CurrentMoon';
 import { Text } from 'app/components/Text';
 import { Touchable } from 'app/components/Touchable';
-import { useIsShortWindow } from 'app/components/useIsShortWindow';
 import type { Night } from 'app/domain/night';
 import { computeWarblerDueAt } from 'app/domain/nightTimeline';
 import { getMinutesOfDay } from 'app/domain/timeOfDay';

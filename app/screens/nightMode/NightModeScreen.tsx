@@ -5,10 +5,10 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from 'app/components/Button';
+import { useIgnoredBackButton } from 'app/components/hooks/useBackButton';
+import { WakeTimeSheet } from 'app/components/sheet/WakeTimeSheet';
+import { VolumeSlider } from 'app/components/sound/VolumeSlider';
 import { Text } from 'app/components/Text';
-import { useIgnoredBackButton } from 'app/components/useBackButton';
-import { VolumeSlider } from 'app/components/VolumeSlider';
-import { WakeTimeSheet } from 'app/components/WakeTimeSheet';
 import { MIN_NIGHT_VOLUME } from 'app/domain/settings';
 import { getMinutesOfDay } from 'app/domain/timeOfDay';
 import {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from 'app/components/Button';
-import { Sheet } from 'app/components/Sheet';
+import { Sheet } from 'app/components/sheet/Sheet';
 import { useNightStore } from 'app/stores/hooks';
 import { sharedStyles } from 'app/theme/sharedStyles';
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { HourLabels } from 'app/components/HourLabels';
-import { NightRing } from 'app/components/NightRing';
+import { HourLabels } from 'app/components/ring/HourLabels';
+import { NightRing } from 'app/components/ring/NightRing';
+import { useNightTexts } from 'app/components/ring/useNightTexts';
 import { Text } from 'app/components/Text';
-import { useNightTexts } from 'app/components/useNightTexts';
 import type { NightDetail } from 'app/domain/nightHistory';
 import { clampValue } from 'app/domain/range';
 import { colors } from 'app/theme/colors';

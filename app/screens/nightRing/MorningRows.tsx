@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { RowCard } from 'app/components/Card';
 import { FigureRow } from 'app/components/FigureRow';
+import { useNightTexts } from 'app/components/ring/useNightTexts';
 import { Row } from 'app/components/Row';
-import { useNightTexts } from 'app/components/useNightTexts';
 import { getWakeOutcome, type NightEntry } from 'app/domain/nightHistory';
 import { useFormatters } from 'app/stores/hooks';
 

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowCard } from 'app/components/Card';
-import { ConfirmSheet } from 'app/components/ConfirmSheet';
 import { Row } from 'app/components/Row';
-import { UpTimeSheet } from 'app/components/UpTimeSheet';
+import { ConfirmSheet } from 'app/components/sheet/ConfirmSheet';
+import { UpTimeSheet } from 'app/components/sheet/UpTimeSheet';
 import type { NightDetail } from 'app/domain/nightHistory';
 import { useNightStore } from 'app/stores/hooks';
 import { useDeleteNight, useUpdateUpAt } from 'app/stores/nightHistoryQueries';

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EmptyState } from 'app/components/EmptyState';
+import { useAnnouncement } from 'app/components/hooks/useAnnouncement';
+import { useIsShortWindow } from 'app/components/hooks/useIsShortWindow';
 import { QueryContent } from 'app/components/QueryContent';
 import { Screen } from 'app/components/Screen';
 import { Text } from 'app/components/Text';
-import { useAnnouncement } from 'app/components/useAnnouncement';
 import { getLocalDate } from 'app/domain/localDate';
 import type { Night } from 'app/domain/night';
 import { getMorningDate, type NightDetail } from 'app/domain/nightHistory';
@@ -15,7 +16,6 @@ import type { ScreenProps } from 'app/navigation/routes';
 import { useFormatters } from 'app/stores/hooks';
 import { useNightDetail } from 'app/stores/nightHistoryQueries';
 import { useToday } from 'app/stores/useToday';
-import { useIsShortWindow } from 'app/components/useIsShortWindow';
 import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
 

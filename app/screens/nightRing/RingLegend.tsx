@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RowCard } from 'app/components/Card';
 import { FigureRow } from 'app/components/FigureRow';
-import { useNightTexts } from 'app/components/useNightTexts';
+import { useNightTexts } from 'app/components/ring/useNightTexts';
 import type { NightDetail } from 'app/domain/nightHistory';
 import { colors, type ColorName } from 'app/theme/colors';
 

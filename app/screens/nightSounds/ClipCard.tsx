@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from 'app/components/Card';
-import { ClipPlayer } from 'app/components/ClipPlayer';
+import { ClipPlayer } from 'app/components/clip/ClipPlayer';
+import { useClipTime } from 'app/components/clip/useClipTime';
 import { IconButton } from 'app/components/IconButton';
 import { Text } from 'app/components/Text';
 import { Touchable } from 'app/components/Touchable';
-import { useClipTime } from 'app/components/useClipTime';
 import { computeDaysUntilExpiry, type Clip } from 'app/domain/clip';
 import type { ListedClip } from 'app/domain/clipList';
 import { layout } from 'app/theme/layout';

@@ -4,14 +4,14 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { ConfirmSheet } from 'app/components/ConfirmSheet';
+import { useAnnouncement } from 'app/components/hooks/useAnnouncement';
 import { QueryContent } from 'app/components/QueryContent';
+import { ConfirmSheet } from 'app/components/sheet/ConfirmSheet';
 import { usePlaybackCleanup } from 'app/components/sound/usePlaybackCleanup';
-import { useAnnouncement } from 'app/components/useAnnouncement';
 import { computeDaysUntilExpiry, type Clip } from 'app/domain/clip';
 import type { ListedClip } from 'app/domain/clipList';
 import { MINUTE_MS } from 'app/domain/units';
-import { useClipActions } from 'app/stores/clipActions';
+import { useClipActions } from 'app/stores/useClipActions';
 import { useNow } from 'app/stores/useNow';
 import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';

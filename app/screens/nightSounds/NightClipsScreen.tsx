@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CaptureOutcomeCallout } from 'app/components/CaptureOutcomeCallout';
 import { RowCard } from 'app/components/Card';
+import { CaptureOutcomeCallout } from 'app/components/clip/CaptureOutcomeCallout';
 import { EmptyState } from 'app/components/EmptyState';
 import { Screen } from 'app/components/Screen';
 import { getCaptureOutcome } from 'app/domain/clipList';

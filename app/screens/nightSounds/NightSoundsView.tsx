@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Callout } from 'app/components/Callout';
 import { RowCard } from 'app/components/Card';
+import { MicrophonePermissionCallout } from 'app/components/clip/MicrophonePermissionCallout';
 import { EmptyState } from 'app/components/EmptyState';
 import type { ClipFilter } from 'app/domain/clipList';
-import { useCaptureControl } from 'app/stores/clipCapture';
 import { useClipList } from 'app/stores/clipQueries';
+import { useCaptureControl } from 'app/stores/useCaptureControl';
 
 import { ClipList } from './ClipList';
 import { ClipSearchBar } from './ClipSearchBar';
-import { PermissionCallout } from './PermissionCallout';
 
 /** Every night's clips, with search and a starred filter. */
 export function NightSoundsView(): ReactElement {
@@ -56,7 +56,7 @@ export function NightSoundsView(): ReactElement {
       {isSearchable && <ClipSearchBar filter={filter} onChange={setFilter} />}
       {capture.needsPermission && !isFiltered && (
         <RowCard>
-          <PermissionCallout capture={capture} />
+          <MicrophonePermissionCallout capture={capture} />
         </RowCard>
       )}
       {canEnable && isSearchable && !isFiltered && (

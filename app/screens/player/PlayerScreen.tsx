@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { useBackButton } from 'app/components/useBackButton';
+import { useBackButton } from 'app/components/hooks/useBackButton';
 import { computeMorningVolume } from 'app/domain/nightTimeline';
 import { MORNING_SOUND_ID } from 'app/domain/sound';
 import { useFlags, useNightStore } from 'app/stores/hooks';

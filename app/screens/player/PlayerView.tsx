@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { SOUND_CATALOG } from 'app/assets/sounds/soundCatalog';
 import { IconButton } from 'app/components/IconButton';
-import { PlayButton } from 'app/components/PlayButton';
-import { SceneScreen } from 'app/components/SceneScreen';
+import { SceneScreen } from 'app/components/scene/SceneScreen';
+import { PlayButton } from 'app/components/sound/PlayButton';
 import { useSoundCredit } from 'app/components/sound/useSoundCredit';
+import { VolumeSlider } from 'app/components/sound/VolumeSlider';
+import { Waveform } from 'app/components/sound/Waveform';
 import { Text } from 'app/components/Text';
 import { TitleBar } from 'app/components/TitleBar';
-import { VolumeSlider } from 'app/components/VolumeSlider';
-import { Waveform } from 'app/components/Waveform';
 import type { WakeSoundId } from 'app/domain/sound';
 import { usePlaybackStore, useUpdateFlags } from 'app/stores/hooks';
 import { skies } from 'app/theme/skies';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PageIntro } from 'app/components/article/PageIntro';
 import { Callout } from 'app/components/Callout';
 import { RowCard } from 'app/components/Card';
-import { PageIntro } from 'app/components/PageIntro';
 import { Screen } from 'app/components/Screen';
 
 const TOPICS = [

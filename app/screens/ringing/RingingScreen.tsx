@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AlarmButton } from 'app/components/AlarmButton';
 import { Button } from 'app/components/Button';
-import { SceneHeader } from 'app/components/SceneHeader';
-import { SceneScreen } from 'app/components/SceneScreen';
+import { useIgnoredBackButton } from 'app/components/hooks/useBackButton';
+import { AlarmButton } from 'app/components/scene/AlarmButton';
+import { SceneHeader } from 'app/components/scene/SceneHeader';
+import { SceneScreen } from 'app/components/scene/SceneScreen';
 import { Text } from 'app/components/Text';
-import { useIgnoredBackButton } from 'app/components/useBackButton';
 import type { Night } from 'app/domain/night';
 import { computeWarblerDueAt, hasBackupFired, isSnoozing } from 'app/domain/nightTimeline';
 import { computeRampProgress } from 'app/domain/ramp';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { RowList } from 'app/components/Card';
+import { MicrophonePermissionCallout } from 'app/components/clip/MicrophonePermissionCallout';
 import { Row } from 'app/components/Row';
 import { Text } from 'app/components/Text';
-import { PermissionCallout } from 'app/screens/nightSounds/PermissionCallout';
-import { useCaptureControl } from 'app/stores/clipCapture';
 import { useClipStorageBytes } from 'app/stores/clipQueries';
 import { useFormatters } from 'app/stores/hooks';
+import { useCaptureControl } from 'app/stores/useCaptureControl';
 import { colors } from 'app/theme/colors';
 
 const MEGABYTE = 1_000_000;
@@ -51,7 +51,7 @@ export function CaptureRows(): ReactElement {
           {t('capture.description')}
         </Text>
       </View>
-      {capture.needsPermission && <PermissionCallout capture={capture} />}
+      {capture.needsPermission && <MicrophonePermissionCallout capture={capture} />}
       {usedBytes !== undefined && (
         <Row icon="hard-drive" label={t('capture.storage')} value={formatSize(usedBytes)} />
       )}

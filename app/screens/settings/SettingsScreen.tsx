@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowCard } from 'app/components/Card';
-import { DeleteAllSheet } from 'app/components/DeleteAllSheet';
 import { Row } from 'app/components/Row';
 import { Screen } from 'app/components/Screen';
 import { SectionTitle } from 'app/components/SectionTitle';
+import { DeleteAllSheet } from 'app/components/sheet/DeleteAllSheet';
 import { usePlaybackCleanup } from 'app/components/sound/usePlaybackCleanup';
 import { useFormatters, useRuntime, useServices } from 'app/stores/hooks';
 import { useCoordinates } from 'app/stores/useCoordinates';

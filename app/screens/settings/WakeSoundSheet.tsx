@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from 'app/components/Button';
 import { RowList } from 'app/components/Card';
 import { Icon } from 'app/components/Icon';
-import { Sheet } from 'app/components/Sheet';
+import { Sheet } from 'app/components/sheet/Sheet';
 import { OptionRow } from 'app/components/sound/OptionRow';
 import { SoundOption } from 'app/components/sound/SoundOption';
 import { usePlaybackCleanup } from 'app/components/sound/usePlaybackCleanup';

@@ -8,12 +8,9 @@ import { Landscape } from 'app/components/art/Landscape';
 import { Button } from 'app/components/Button';
 import { Callout } from 'app/components/Callout';
 import { RowCard } from 'app/components/Card';
+import { useIsShortWindow } from 'app/components/hooks/useIsShortWindow';
 import { NextAlarmRow } from 'app/components/NextAlarmRow';
-import { NightBookmarkCard } from 'app/components/NightBookmarkCard';
-import { NightClipsCard } from 'app/components/NightClipsCard';
-import { NightSummaryCard } from 'app/components/NightSummaryCard';
 import { Text } from 'app/components/Text';
-import { useIsShortWindow } from 'app/components/useIsShortWindow';
 import { getLocalDate } from 'app/domain/localDate';
 import type { Night } from 'app/domain/night';
 import { useFormatters, useNightStore } from 'app/stores/hooks';
@@ -21,6 +18,10 @@ import { colors } from 'app/theme/colors';
 import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
 import { skies } from 'app/theme/skies';
+
+import { NightBookmarkCard } from './NightBookmarkCard';
+import { NightClipsCard } from './NightClipsCard';
+import { NightSummaryCard } from './NightSummaryCard';
 
 const RIDGES_HEIGHT = 120;
 /** How far the ridges continue behind the first card. */

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ArticleSection } from 'app/components/ArticleSection';
+import { ArticleSection } from 'app/components/article/ArticleSection';
 import { Callout } from 'app/components/Callout';
 import { RowCard } from 'app/components/Card';
 import { Screen } from 'app/components/Screen';
 import { SectionTitle } from 'app/components/SectionTitle';
-import { SunPathCard } from 'app/components/SunPathCard';
+import { SunPathCard } from 'app/components/sunPath/SunPathCard';
 import { Text } from 'app/components/Text';
 import type { ScreenProps } from 'app/navigation/routes';
 import { useCoordinates } from 'app/stores/useCoordinates';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PageIntro } from 'app/components/article/PageIntro';
+import { Paragraphs } from 'app/components/article/Paragraphs';
 import { Callout } from 'app/components/Callout';
 import { RowCard } from 'app/components/Card';
-import { PageIntro } from 'app/components/PageIntro';
-import { Paragraphs } from 'app/components/Paragraphs';
 import { Screen } from 'app/components/Screen';
 import { SectionTitle } from 'app/components/SectionTitle';
 import { Text } from 'app/components/Text';

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 
-import { Moon } from 'app/components/Moon';
+import { Moon } from 'app/components/moon/Moon';
 import { insertBookmark } from 'app/db/bookmarks';
 import { createBookmark } from 'app/domain/bookmark';
 import { allowErrorLog } from 'dev/testing/consoleLog';

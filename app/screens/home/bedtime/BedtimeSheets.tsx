@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from 'app/components/Button';
 import { Callout } from 'app/components/Callout';
 import { RowList } from 'app/components/Card';
-import { Sheet } from 'app/components/Sheet';
+import { Sheet } from 'app/components/sheet/Sheet';
 import type { BedtimeFlow } from 'app/stores/useBedtimeFlow';
 import { sharedStyles } from 'app/theme/sharedStyles';
 

@@ -5,7 +5,7 @@ import { Button } from 'app/components/Button';
 import { Callout } from 'app/components/Callout';
 import { RowList } from 'app/components/Card';
 import { ConditionCallout } from 'app/components/ConditionCallout';
-import { Sheet } from 'app/components/Sheet';
+import { Sheet } from 'app/components/sheet/Sheet';
 import { getBatteryHint } from 'app/domain/deviceConditions';
 import { getLocalDate } from 'app/domain/localDate';
 import { listNightWarnings, type NightWarning } from 'app/domain/nightWarnings';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { computeSunAltitudeDeg, type Coordinates } from 'app/astronomy/sunPosition';
-import { HourLabels } from 'app/components/HourLabels';
+import { HourLabels } from 'app/components/ring/HourLabels';
 import { getInstantOnDate, type LocalDate } from 'app/domain/localDate';
 import { createArcPath, createTickPath } from 'app/domain/polar';
 import { MINUTES_PER_DAY } from 'app/domain/units';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
 
-import { useAdjustableProps } from 'app/components/useAdjustableProps';
+import { useAdjustableProps } from 'app/components/hooks/useAdjustableProps';
 import { wrapValue } from 'app/domain/range';
 import { MINUTE_MS, MINUTES_PER_DAY } from 'app/domain/units';
 import { computeNextWakeAt, parseWakeTime, serializeWakeTime } from 'app/domain/wakeTime';

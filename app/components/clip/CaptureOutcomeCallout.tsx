@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Callout, type CalloutProps } from 'app/components/Callout';
 import type { CaptureOutcome } from 'app/domain/clipList';
-
-import { Callout, type CalloutProps } from './Callout';
 
 const ICONS: Record<CaptureOutcome, Pick<CalloutProps, 'icon' | 'iconColor'>> = {
   quiet: { icon: 'moon', iconColor: 'secondaryText' },

@@ -6,11 +6,10 @@ import Svg, { Circle, ClipPath, Defs, G, Line, Path, Rect } from 'react-native-s
 
 import { computeSunAltitudeDeg, type Coordinates } from 'app/astronomy/sunPosition';
 import { HORIZON_ALTITUDE_DEG } from 'app/astronomy/sunTimes';
+import { useLayoutSize } from 'app/components/hooks/useLayoutSize';
 import { getInstantOnDate, getLocalDate } from 'app/domain/localDate';
 import { MINUTES_PER_DAY } from 'app/domain/units';
 import { colors } from 'app/theme/colors';
-
-import { useLayoutSize } from './useLayoutSize';
 
 const CHART_HEIGHT = 124;
 const SEGMENT_COUNT = 72;

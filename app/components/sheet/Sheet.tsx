@@ -11,17 +11,17 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FADE_IN, FADE_OUT } from 'app/components/fadeAnimations';
+import { useBackButton } from 'app/components/hooks/useBackButton';
+import { useLayoutSize } from 'app/components/hooks/useLayoutSize';
+import { IconButton } from 'app/components/IconButton';
+import { useReduceMotion } from 'app/components/ReduceMotionProvider';
+import { Text } from 'app/components/Text';
 import { layout } from 'app/theme/layout';
 import { PaletteContext, usePalette } from 'app/theme/palette';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
-import { FADE_IN, FADE_OUT } from './fadeAnimations';
-import { IconButton } from './IconButton';
-import { useReduceMotion } from './ReduceMotionProvider';
 import { useSheetRegistration } from './SheetHost';
-import { Text } from './Text';
-import { useBackButton } from './useBackButton';
-import { useLayoutSize } from './useLayoutSize';
 
 const MAX_SHEET_WIDTH = 520;
 const SHEET_PADDING = 20;

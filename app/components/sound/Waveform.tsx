@@ -3,14 +3,13 @@ import { useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { useAdjustableProps } from 'app/components/hooks/useAdjustableProps';
+import { useLayoutSize } from 'app/components/hooks/useLayoutSize';
+import { Touchable } from 'app/components/Touchable';
 import { clampValue } from 'app/domain/range';
 import { resampleLevels } from 'app/domain/waveformLevels';
 import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
-
-import { Touchable } from './Touchable';
-import { useAdjustableProps } from './useAdjustableProps';
-import { useLayoutSize } from './useLayoutSize';
 
 const BAR_PITCH = 5;
 const BAR_WIDTH = 3;

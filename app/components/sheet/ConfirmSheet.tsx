@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from 'app/components/Button';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
-import { Button } from './Button';
 import { Sheet } from './Sheet';
 
 interface ConfirmSheetProps {

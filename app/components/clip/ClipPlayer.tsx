@@ -2,14 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PlayButton } from 'app/components/sound/PlayButton';
+import { Waveform } from 'app/components/sound/Waveform';
+import { Text } from 'app/components/Text';
 import type { ListedClip } from 'app/domain/clipList';
-import { useClipPlayback } from 'app/stores/clipPlayback';
+import { useClipPlayback } from 'app/stores/useClipPlayback';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
-import { PlayButton } from './PlayButton';
-import { Text } from './Text';
 import { useClipTime } from './useClipTime';
-import { Waveform } from './Waveform';
 
 const MIN_WAVEFORM_WIDTH = 72;
 

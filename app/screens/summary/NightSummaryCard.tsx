@@ -2,18 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Card } from 'app/components/Card';
+import { NightRing } from 'app/components/ring/NightRing';
+import { useNightTexts } from 'app/components/ring/useNightTexts';
+import { Text } from 'app/components/Text';
+import { Touchable } from 'app/components/Touchable';
 import type { Night } from 'app/domain/night';
 import { getWakeOutcome, type NightEntry } from 'app/domain/nightHistory';
 import { useFormatters, useNightStore } from 'app/stores/hooks';
 import { useNightDetail } from 'app/stores/nightHistoryQueries';
 import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
-
-import { Card } from './Card';
-import { NightRing } from './NightRing';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
-import { useNightTexts } from './useNightTexts';
 
 const MAX_RING_SIZE = 116;
 const RING_WINDOW_FRACTION = 0.3;

@@ -2,13 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SunriseScene, type SceneProps } from 'app/components/art/SunriseScene';
+import { useIsShortWindow } from 'app/components/hooks/useIsShortWindow';
+import { useLayoutSize } from 'app/components/hooks/useLayoutSize';
 import { colors } from 'app/theme/colors';
 import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
-
-import { SunriseScene, type SceneProps } from './art/SunriseScene';
-import { useIsShortWindow } from './useIsShortWindow';
-import { useLayoutSize } from './useLayoutSize';
 
 const MIN_STAGE_HEIGHT = 120;
 const SIDE_MARGIN = 20;

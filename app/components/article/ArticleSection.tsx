@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Text } from 'app/components/Text';
 import { textVariants } from 'app/theme/typography';
 
 import { Paragraphs } from './Paragraphs';
-import { Text } from './Text';
 
 const TITLE_SIZE = 21;
 

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
 
+import { Touchable } from 'app/components/Touchable';
 import { colors } from 'app/theme/colors';
 import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
-
-import { Touchable } from './Touchable';
 
 const PLAY_PATH = 'M8 5v14l11-7z';
 const PAUSE_PATH = 'M6.5 5h3.5v14H6.5zM14 5h3.5v14H14z';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Text } from './Text';
+import { Text } from 'app/components/Text';
 
 interface VerticalTextProps {
   text: string;

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, type View } from 'react-native';
 
-import { Button } from './Button';
+import { Button } from 'app/components/Button';
 
 /** The OS moves the screen reader's focus by itself during the screen's transition. */
 const FOCUS_DELAY_MS = 600;

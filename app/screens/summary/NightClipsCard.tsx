@@ -2,19 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Callout } from 'app/components/Callout';
+import { RowCard } from 'app/components/Card';
+import { CaptureOutcomeCallout } from 'app/components/clip/CaptureOutcomeCallout';
+import { ClipPlayer } from 'app/components/clip/ClipPlayer';
+import { useClipTime } from 'app/components/clip/useClipTime';
+import { Row } from 'app/components/Row';
+import { SectionTitle } from 'app/components/SectionTitle';
+import { usePlaybackCleanup } from 'app/components/sound/usePlaybackCleanup';
+import { Text } from 'app/components/Text';
 import { getCaptureOutcome, type ListedClip } from 'app/domain/clipList';
 import type { Night } from 'app/domain/night';
 import { useNightClipSummary } from 'app/stores/clipQueries';
-
-import { Callout } from './Callout';
-import { CaptureOutcomeCallout } from './CaptureOutcomeCallout';
-import { RowCard } from './Card';
-import { ClipPlayer } from './ClipPlayer';
-import { Row } from './Row';
-import { SectionTitle } from './SectionTitle';
-import { usePlaybackCleanup } from './sound/usePlaybackCleanup';
-import { Text } from './Text';
-import { useClipTime } from './useClipTime';
 
 const MAX_ROW_COUNT = 3;
 

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Text } from 'app/components/Text';
 import { sharedStyles } from 'app/theme/sharedStyles';
-
-import { Text } from './Text';
 
 /** Reading text. Each line of text becomes one paragraph. */
 export function Paragraphs({ text, size }: { text: string; size?: number }): ReactElement {

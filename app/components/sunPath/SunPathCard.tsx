@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Coordinates } from 'app/astronomy/sunPosition';
+import { Card } from 'app/components/Card';
+import { Icon } from 'app/components/Icon';
+import { Text } from 'app/components/Text';
 import { getLocalDate } from 'app/domain/localDate';
 import { getSunTimes } from 'app/domain/sunSchedule';
 import { MINUTE_MS } from 'app/domain/units';
@@ -11,10 +14,7 @@ import { useNow } from 'app/stores/useNow';
 import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
-import { Card } from './Card';
-import { Icon } from './Icon';
 import { SunPathChart } from './SunPathChart';
-import { Text } from './Text';
 
 /** Today's sun path, sunrise and sunset at coordinates. */
 export function SunPathCard({ coordinates }: { coordinates: Coordinates }): ReactElement {

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ClockText } from 'app/components/ClockText';
+import { useIsShortWindow } from 'app/components/hooks/useIsShortWindow';
+import { Text } from 'app/components/Text';
 import { getMinutesOfDay } from 'app/domain/timeOfDay';
 import { MINUTE_MS } from 'app/domain/units';
 import { useNow } from 'app/stores/useNow';
 import { sharedStyles } from 'app/theme/sharedStyles';
-
-import { ClockText } from './ClockText';
-import { Text } from './Text';
-import { useIsShortWindow } from './useIsShortWindow';
 
 /** A greeting, the current time and a caption, for the screens of a ringing alarm. */
 export function SceneHeader({ title, caption }: { title: string; caption: string }): ReactElement {

@@ -2,6 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Gradient } from 'app/components/art/Gradient';
+import { Card } from 'app/components/Card';
+import { Icon } from 'app/components/Icon';
+import { Moon } from 'app/components/moon/Moon';
+import { useIsMoonMirrored } from 'app/components/moon/useIsMoonMirrored';
+import { useMoonDescription } from 'app/components/moon/useMoonDescription';
+import { Text } from 'app/components/Text';
+import { Touchable } from 'app/components/Touchable';
 import type { Bookmark } from 'app/domain/bookmark';
 import { getLocalDate } from 'app/domain/localDate';
 import type { Night } from 'app/domain/night';
@@ -12,15 +20,6 @@ import { colors } from 'app/theme/colors';
 import { layout } from 'app/theme/layout';
 import { quarterThemes } from 'app/theme/quarterThemes';
 import { sharedStyles } from 'app/theme/sharedStyles';
-
-import { Gradient } from './art/Gradient';
-import { Card } from './Card';
-import { Icon } from './Icon';
-import { Moon } from './Moon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
-import { useIsMoonMirrored } from './useIsMoonMirrored';
-import { useMoonDescription } from './useMoonDescription';
 
 interface NightBookmarkCardProps {
   night: Night;

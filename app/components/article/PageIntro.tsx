@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { IconName } from 'app/components/Icon';
+import { IconBadge } from 'app/components/IconBadge';
+import { Text } from 'app/components/Text';
 import type { ColorName } from 'app/theme/colors';
 import { layout } from 'app/theme/layout';
-
-import type { IconName } from './Icon';
-import { IconBadge } from './IconBadge';
-import { Text } from './Text';
 
 interface PageIntroProps {
   icon: IconName;

@@ -2,13 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Icon } from 'app/components/Icon';
+import { Touchable } from 'app/components/Touchable';
 import { useFlags, useUpdateFlags } from 'app/stores/hooks';
 import { colors } from 'app/theme/colors';
 import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
-
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 
 const LARGE_TYPE_SCALE = 1.375;
 

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
+import { Text } from 'app/components/Text';
 import { getQuarter, QUARTERS, SEASON_COUNT } from 'app/domain/season';
 import { colors } from 'app/theme/colors';
 import { sharedStyles } from 'app/theme/sharedStyles';
-
-import { Text } from './Text';
 
 const SEASON_INDEXES = Array.from({ length: SEASON_COUNT }, (_, offset) => offset + 1);
 // Radii in a view box that is 100 units wide.

@@ -2,14 +2,13 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAdjustableProps } from 'app/components/hooks/useAdjustableProps';
+import { Icon } from 'app/components/Icon';
 import { clampValue } from 'app/domain/range';
 import { useFormatters } from 'app/stores/hooks';
 import { layout } from 'app/theme/layout';
 import { usePalette } from 'app/theme/palette';
 import { sharedStyles } from 'app/theme/sharedStyles';
-
-import { Icon } from './Icon';
-import { useAdjustableProps } from './useAdjustableProps';
 
 const SCREEN_READER_STEP = 0.05;
 

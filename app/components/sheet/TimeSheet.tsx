@@ -3,16 +3,16 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
+import { Button } from 'app/components/Button';
+import { SegmentedControl } from 'app/components/SegmentedControl';
+import { Text } from 'app/components/Text';
+import { TextField } from 'app/components/TextField';
 import { parseTimeInput, type DayPeriod } from 'app/domain/timeInput';
 import { MINUTES_PER_DAY } from 'app/domain/units';
 import { useFormatters, useLocale } from 'app/stores/hooks';
 import { fontFamilies } from 'app/theme/typography';
 
-import { Button } from './Button';
-import { SegmentedControl } from './SegmentedControl';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
-import { TextField } from './TextField';
 
 interface TimeFormProps {
   initialMinutesOfDay: number;
