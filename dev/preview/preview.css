@@ -10,6 +10,11 @@ body {
   outline: none;
 }
 
+/* A phone draws siblings in order. A browser draws a static element below positioned ones. */
+svg {
+  position: relative;
+}
+
 .workbench,
 .lock-screen,
 .notification {
@@ -118,4 +123,9 @@ body {
 /* react-native-web ignores thumbColor on a switch that is on. */
 div:has(> input[role='switch']) > div:nth-child(2) {
   background-color: #f8f2ea !important;
+}
+
+/* A browser would scroll a sheet's container to a field that takes focus during the slide. */
+[role='dialog'] > div {
+  overflow: clip;
 }
