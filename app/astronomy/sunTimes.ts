@@ -7,12 +7,14 @@ import {
 } from './sunPosition';
 import { MEAN_SOLAR_DAY_MS } from './timeScales';
 
+export type PolarState = 'day' | 'night';
+
 export interface SunTimes {
   sunriseAt: Date | null;
   /** Can fall after civil midnight. */
   sunsetAt: Date | null;
   /** Set only when sunriseAt and sunsetAt are both null. */
-  polarState: 'day' | 'night' | null;
+  polarState: PolarState | null;
 }
 
 /** NOAA's altitude of the sun's centre at sunrise: 34′ of refraction plus a 16′ semidiameter. */

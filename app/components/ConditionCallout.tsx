@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ConditionName, DeviceConditions } from 'app/domain/deviceConditions';
 import { useAlarmStore, useFormatters, useServices } from 'app/stores/hooks';
+import { useOpenSystemSettings } from 'app/stores/useOpenSystemSettings';
 import { useTaskRunner } from 'app/stores/useTaskRunner';
 import type { ColorName } from 'app/theme/colors';
 
@@ -45,6 +46,7 @@ export function ConditionCallout({ name, conditions }: ConditionCalloutProps): R
   const { system } = useServices();
   const getTitle = useConditionTitle();
   const runTask = useTaskRunner();
+  const openSystemSettings = useOpenSystemSettings();
   const requestAlarmPermission = useAlarmStore((state) => state.requestAlarmPermission);
 
   function getAction(): CalloutProps['action'] {
@@ -58,7 +60,7 @@ export function ConditionCallout({ name, conditions }: ConditionCalloutProps): R
     if (!SOUND_PROBLEMS.includes(name) || system.platform === 'ios') return undefined;
     return {
       label: t('conditions.openSoundSettings'),
-      onPress: () => runTask(system.openSettings('sound')),
+      onPress: () => openSystemSettings('sound'),
     };
   }
 

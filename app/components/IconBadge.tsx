@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { ColorName } from 'app/theme/colors';
 import { usePalette } from 'app/theme/palette';
-import { sharedStyles } from 'app/theme/sharedStyles';
+import { createCircleStyle } from 'app/theme/sharedStyles';
 
 import { Icon, type IconName } from './Icon';
 
@@ -19,12 +19,7 @@ export function IconBadge({
 }): ReactElement {
   const backgroundColor = usePalette().surfaceRaised;
   return (
-    <View
-      style={[
-        sharedStyles.center,
-        { width: size, height: size, borderRadius: size / 2, backgroundColor },
-      ]}
-    >
+    <View style={[createCircleStyle(size), { backgroundColor }]}>
       <Icon name={icon} size={Math.round(size * 0.43)} color={color} />
     </View>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-nat
 
 import { getAlarmSubject, type Alarm } from 'app/domain/alarm';
 import { addLocalDays, getLocalDate, type LocalDate } from 'app/domain/localDate';
-import { listSkippedDates, planWeekdayAlarms } from 'app/domain/weekdayAlarms';
+import { findNextWeekdayAlarm, listSkippedDates } from 'app/domain/weekdayAlarms';
 import { useAlarmStore, useFormatters } from 'app/stores/hooks';
 import { useTaskRunner } from 'app/stores/useTaskRunner';
 import { useWeekdayAlarmInputs } from 'app/stores/useWeekdayAlarmInputs';
@@ -33,7 +33,7 @@ export function NextAlarmRow({ style }: Pick<ViewProps, 'style'>): ReactNode {
   const runTask = useTaskRunner();
   const alarms = useAlarmStore((state) => state);
   const inputs = useWeekdayAlarmInputs();
-  const [nextAlarm] = planWeekdayAlarms(inputs, 1);
+  const nextAlarm = findNextWeekdayAlarm(inputs);
   const { orphanAlarm } = alarms;
 
   function formatDay(date: LocalDate): string {

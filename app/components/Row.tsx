@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from 'app/theme/colors';
-import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
 import type { TextVariant } from 'app/theme/typography';
 
@@ -89,11 +88,5 @@ export function Row({
 const styles = StyleSheet.create({
   row: { ...sharedStyles.row, minHeight: 52, paddingVertical: 10 },
   texts: { flex: 1, gap: 2 },
-  labelAndValue: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: layout.gap,
-  },
+  labelAndValue: { ...sharedStyles.splitRow, alignItems: 'center' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { hasSerifGlyphs } from 'app/domain/language';
 import { useLocale } from 'app/stores/hooks';
 import type { ColorName } from 'app/theme/colors';
 import { usePalette } from 'app/theme/palette';
@@ -27,14 +28,13 @@ export function Text({
   ...nativeProps
 }: TextProps): ReactElement {
   const palette = usePalette();
-  // The bundled serif has no Hangul, and its Han glyphs have Japanese forms.
-  const hasSerifGlyphs = useLocale(({ language }) => language !== 'ko' && language !== 'zh-Hant');
+  const hasSerif = useLocale(({ language }) => hasSerifGlyphs(language));
   const variantStyle: TextVariantStyle = textVariants[variant];
   const fontSize = size ?? variantStyle.fontSize;
   const lineHeight = Math.round((variantStyle.lineHeight * fontSize) / variantStyle.fontSize);
   const textStyle = {
     ...variantStyle,
-    fontFamily: variant === 'heading' && !hasSerifGlyphs ? undefined : variantStyle.fontFamily,
+    fontFamily: variant === 'heading' && !hasSerif ? undefined : variantStyle.fontFamily,
     fontSize,
     // With a fixed line height, iOS can find no size that fits and draws the text at 4 pt.
     lineHeight: nativeProps.adjustsFontSizeToFit ? undefined : lineHeight,

@@ -1,5 +1,5 @@
 import { getAlarmSubject, type Alarm } from './alarm';
-import { addLocalDays, getInstantOnDate, type LocalDate } from './localDate';
+import { getEndOfDate, type LocalDate } from './localDate';
 
 /** A date on which the weekday alarm must not ring, after "I'm up", a stopped alarm or Skip. */
 export interface Dismissal {
@@ -9,7 +9,7 @@ export interface Dismissal {
 }
 
 export function createDismissal(date: LocalDate): Dismissal {
-  return { date, expiresAt: getInstantOnDate(addLocalDays(date, 1), 0) };
+  return { date, expiresAt: getEndOfDate(date) };
 }
 
 export function isAlarmDismissed(alarm: Alarm, dismissals: readonly Dismissal[]): boolean {

@@ -26,3 +26,8 @@ export function resolveLocale(languageTags: string[]): ResolvedLocale {
   }
   return { language: 'en', localeTag: 'en' };
 }
+
+/** The bundled serif has no Hangul, and its Han glyphs have Japanese forms. */
+export function hasSerifGlyphs(language: Language): boolean {
+  return language !== 'ko' && language !== 'zh-Hant';
+}

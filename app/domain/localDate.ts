@@ -1,5 +1,5 @@
 import { wrapValue } from './range';
-import { DAY_MS, MINUTE_MS } from './units';
+import { DAY_MS, MINUTE_MS, MINUTES_PER_DAY } from './units';
 
 /** A calendar date without a zone, as YYYY-MM-DD. */
 export type LocalDate = string;
@@ -22,6 +22,16 @@ export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
   return getLocalDate(new Date(Date.parse(date) + dayCount * DAY_MS), 0);
 }
 
+/** Returns the YYYY part of date. */
+export function getYear(date: LocalDate): string {
+  return date.slice(0, 4);
+}
+
+/** Returns the first date of the month that contains date. */
+export function getMonthStartDate(date: LocalDate): LocalDate {
+  return `${date.slice(0, 7)}-01`;
+}
+
 /** Returns the day of the week, where 0 is Sunday. */
 export function getWeekday(date: LocalDate): number {
   return new Date(date).getUTCDay();
@@ -39,4 +49,13 @@ export function listWeekdays(firstWeekday: number): number[] {
 export function getInstantOnDate(date: LocalDate, minutesOfDay: number): Date {
   const day = new Date(date);
   return new Date(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate(), 0, minutesOfDay);
+}
+
+export function getNoonOnDate(date: LocalDate): Date {
+  return getInstantOnDate(date, MINUTES_PER_DAY / 2);
+}
+
+/** Returns the midnight that ends date in the device zone. */
+export function getEndOfDate(date: LocalDate): Date {
+  return getInstantOnDate(addLocalDays(date, 1), 0);
 }

@@ -1,3 +1,5 @@
+import type { PolarState } from 'app/astronomy/sunTimes';
+
 import type { WakeStyle } from './ramp';
 import type { SleepSoundId, WakeSoundId } from './sound';
 
@@ -49,7 +51,7 @@ export interface Night {
   sunsetAt: Date | null;
   /** The sunrise of the wake date. */
   sunriseAt: Date | null;
-  polarState: 'day' | 'night' | null;
+  polarState: PolarState | null;
   /** Minutes east of UTC at goodNightAt. History is shown in the stored offsets. */
   startUtcOffsetMinutes: number;
   /** Minutes east of UTC at upAt, or at wakeAt while upAt is null. */

@@ -41,6 +41,11 @@ export function getNightEndAt(night: Pick<Night, 'upAt' | 'wakeAt'>): Date {
   return night.upAt ?? night.wakeAt;
 }
 
+/** Returns the date of goodNightAt. It does not depend on the device zone. */
+export function getNightStartDate(night: Night): LocalDate {
+  return getLocalDate(night.goodNightAt, night.startUtcOffsetMinutes);
+}
+
 /** Returns the date under which the log lists night. It does not depend on the device zone. */
 export function getMorningDate(
   night: Pick<Night, 'upAt' | 'wakeAt' | 'endUtcOffsetMinutes'>,

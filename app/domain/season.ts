@@ -2,7 +2,7 @@ import seasons from 'app/assets/seasons.json';
 import { computeSeasonIndex } from 'app/astronomy/season';
 
 import type { Language } from './language';
-import { addLocalDays, getInstantOnDate, type LocalDate } from './localDate';
+import { addLocalDays, getEndOfDate, type LocalDate } from './localDate';
 
 /** One of the 72 seasons (七十二候) of the Japanese almanac of 1874. */
 export interface Season {
@@ -48,7 +48,7 @@ export function getSeason(seasonIndex: number): Season {
 
 /** Returns the index of the season in effect at the end of date in the device zone. */
 export function getSeasonIndexOnDate(date: LocalDate): number {
-  return computeSeasonIndex(getInstantOnDate(addLocalDays(date, 1), 0));
+  return computeSeasonIndex(getEndOfDate(date));
 }
 
 /** Returns the last date of the season that contains date. */

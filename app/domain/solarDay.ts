@@ -5,9 +5,9 @@ import {
 } from 'app/astronomy/sunPosition';
 import { computeSolarNoon } from 'app/astronomy/sunTimes';
 
-import { getInstantOnDate, type LocalDate } from './localDate';
+import { getNoonOnDate, type LocalDate } from './localDate';
 import { getSunTimes } from './sunSchedule';
-import { DAY_MS, MINUTES_PER_DAY } from './units';
+import { DAY_MS } from './units';
 
 interface SolarDay {
   solarNoonAt: Date;
@@ -18,7 +18,7 @@ interface SolarDay {
 }
 
 export function computeSolarDay(date: LocalDate, coordinates: Coordinates): SolarDay {
-  const solarNoonAt = computeSolarNoon(getInstantOnDate(date, MINUTES_PER_DAY / 2), coordinates);
+  const solarNoonAt = computeSolarNoon(getNoonOnDate(date), coordinates);
   const noonMs = solarNoonAt.getTime();
   const { sunriseAt, sunsetAt, polarState } = getSunTimes(date, coordinates);
   // Without a sunrise or a sunset, daylight extends to the solar midnight on that side.

@@ -1,15 +1,15 @@
 import type { Coordinates } from 'app/astronomy/sunPosition';
-import { computeSunTimes, type SunTimes } from 'app/astronomy/sunTimes';
+import { computeSunTimes, type PolarState, type SunTimes } from 'app/astronomy/sunTimes';
 
-import { addLocalDays, getInstantOnDate, getLocalDate, type LocalDate } from './localDate';
+import { addLocalDays, getLocalDate, getNoonOnDate, type LocalDate } from './localDate';
 import type { Night } from './night';
-import { HOUR_MS, MINUTES_PER_DAY, SECOND_MS } from './units';
+import { HOUR_MS, SECOND_MS } from './units';
 
 export interface NextSunEvents {
   nextSunriseAt: Date | null;
   nextSunsetAt: Date | null;
   /** The polar state of the current date. */
-  polarState: SunTimes['polarState'];
+  polarState: PolarState | null;
   isSunUp: boolean;
 }
 
@@ -27,7 +27,7 @@ function roundToSecond(at: Date | null): Date | null {
 
 /** Returns the sun times of date in the device zone, rounded to the second. Results are cached. */
 export function getSunTimes(date: LocalDate, coordinates: Coordinates): SunTimes {
-  const localNoonAt = getInstantOnDate(date, MINUTES_PER_DAY / 2);
+  const localNoonAt = getNoonOnDate(date);
   const cacheKey = `${localNoonAt.getTime()},${coordinates.latitude},${coordinates.longitude}`;
   const cachedSunTimes = sunTimesCache.get(cacheKey);
   if (cachedSunTimes) return cachedSunTimes;

@@ -1,4 +1,4 @@
-import { addLocalDays, type LocalDate } from './localDate';
+import { addLocalDays, getMonthStartDate, type LocalDate } from './localDate';
 
 export const STATISTICS_RANGES = ['week', 'month', 'year'] as const;
 export type StatisticsRange = (typeof STATISTICS_RANGES)[number];
@@ -41,7 +41,7 @@ export function computeAverage(valuesMs: number[]): Average | null {
 }
 
 function getBucketDate(range: StatisticsRange, date: LocalDate): LocalDate {
-  return range === 'year' ? `${date.slice(0, 7)}-01` : date;
+  return range === 'year' ? getMonthStartDate(date) : date;
 }
 
 function listBucketDates(range: StatisticsRange, endDate: LocalDate): LocalDate[] {

@@ -58,6 +58,10 @@ export function planWeekdayAlarms(inputs: WeekdayAlarmInputs, alarmCount: number
   return alarms;
 }
 
+export function findNextWeekdayAlarm(inputs: WeekdayAlarmInputs): Alarm | null {
+  return planWeekdayAlarms(inputs, 1)[0] ?? null;
+}
+
 /** Returns the dismissed dates whose alarm would still be ahead, in chronological order. */
 export function listSkippedDates({ settings, dismissals, now }: WeekdayAlarmInputs): LocalDate[] {
   const dates = dismissals.map((dismissal) => dismissal.date);

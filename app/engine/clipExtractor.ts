@@ -2,10 +2,10 @@ import { computeDurationSec, concatenateBytes } from 'app/domain/adts';
 import { SILENCE_DB } from 'app/domain/baseline';
 import type { Clip } from 'app/domain/clip';
 import { createClipDetector, type ClipRange } from 'app/domain/clipDetector';
-import { computeClipLevels } from 'app/domain/clipLevels';
 import { createFrameBuffer } from 'app/domain/frameBuffer';
 import { clampValue } from 'app/domain/range';
 import { MINUTE_MS, SECOND_MS } from 'app/domain/units';
+import { computeClipLevels } from 'app/domain/waveformLevels';
 
 /** The age of the newest frame when it is read is at most about one read interval. */
 const MAX_FRAME_AGE_MS = SECOND_MS;

@@ -40,6 +40,8 @@ export interface Formatters {
   formatDuration: (durationMs: number) => string;
   /** Returns the duration from now to at, rounded up to whole minutes. */
   formatTimeUntil: (at: Date, now: Date) => string;
+  /** Rounds to whole seconds: "60 s". */
+  formatSeconds: (durationSec: number) => string;
   /** Rounds down to whole seconds: "13 min 05 s" or "21 s". */
   formatDurationWithSeconds: (durationMs: number) => string;
   formatDate: (date: LocalDate, format: DateFormat) => string;
@@ -99,10 +101,14 @@ export function createFormatters(
       : t('format.hoursMinutes', { hours, minutes });
   }
 
+  function formatSeconds(durationSec: number): string {
+    return t('format.seconds', { seconds: Math.round(durationSec) });
+  }
+
   function formatDurationWithSeconds(durationMs: number): string {
     const minutes = Math.floor(durationMs / MINUTE_MS);
     const seconds = Math.floor(durationMs / SECOND_MS) % 60;
-    if (minutes === 0) return t('format.seconds', { seconds });
+    if (minutes === 0) return formatSeconds(seconds);
     return t('format.minutesSeconds', { minutes, seconds: padNumber(seconds) });
   }
 
@@ -139,6 +145,7 @@ export function createFormatters(
     formatDuration,
     formatTimeUntil: (at, now) =>
       formatDuration(Math.ceil((at.getTime() - now.getTime()) / MINUTE_MS) * MINUTE_MS),
+    formatSeconds,
     formatDurationWithSeconds,
     formatDate,
     formatWeekday: (weekday, format) => formatDate(addLocalDays(REFERENCE_SUNDAY, weekday), format),

@@ -8,6 +8,7 @@ import {
 import { SOUND_FILES } from 'app/assets/sounds/soundFiles';
 import { createLogger } from 'app/logger';
 import type {
+  AudioMode,
   AudioOutput,
   AudioPlayer,
   PlayerOptions,
@@ -19,7 +20,7 @@ const logger = createLogger('audioOutput');
 /** Without a tolerance, iOS may seek to any position. */
 const SEEK_TOLERANCE_MS = 0;
 
-async function setMode(mode: 'playback' | 'recording'): Promise<void> {
+async function setMode(mode: AudioMode): Promise<void> {
   // The call replaces the whole mode, so every field is passed.
   await setAudioModeAsync({
     playsInSilentMode: true,

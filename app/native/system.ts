@@ -10,7 +10,7 @@ import {
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Linking, Platform } from 'react-native';
 
-import type { System, SystemSettingsPage } from 'app/services/system';
+import type { HapticKind, System, SystemSettingsPage } from 'app/services/system';
 
 const KEEP_AWAKE_TAG = 'asatori';
 
@@ -27,7 +27,7 @@ function openSettings(page: SystemSettingsPage): Promise<void> {
   return Linking.sendIntent(ANDROID_SETTINGS_ACTIONS[page]);
 }
 
-function playHaptic(kind: 'selection' | 'impact'): Promise<void> {
+function playHaptic(kind: HapticKind): Promise<void> {
   // On Android selectionAsync vibrates for 50 ms, which merges rapid ticks into one vibration.
   if (Platform.OS === 'android') return performAndroidHapticsAsync(ANDROID_HAPTICS[kind]);
   return kind === 'selection' ? selectionAsync() : impactAsync(ImpactFeedbackStyle.Medium);

@@ -3,6 +3,8 @@ import type { SoundId } from 'app/domain/sound';
 /** A bundled sound, the near-silent keep-alive loop, or an audio file. */
 export type AudioSource = { soundId: SoundId | 'keepAlive' } | { uri: string };
 
+export type AudioMode = 'playback' | 'recording';
+
 export interface PlayerStatus {
   isPlaying: boolean;
   positionSec: number;
@@ -40,7 +42,7 @@ export interface AudioPlayer {
 
 export interface AudioOutput {
   /** Configures background playback that ignores silent mode, with or without recording. */
-  setMode: (mode: 'playback' | 'recording') => Promise<void>;
+  setMode: (mode: AudioMode) => Promise<void>;
   /** Returns a paused player. */
   createPlayer: (options: PlayerOptions) => AudioPlayer;
 }

@@ -2,7 +2,6 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -13,6 +12,7 @@ import type { ClipEntry, ClipFilter, ListedClip } from 'app/domain/clipList';
 
 import type { AppRuntime } from './appRuntime';
 import { useRuntime } from './hooks';
+import { flattenPages } from './pagination';
 
 async function loadClipPage(
   { database, services }: AppRuntime,
@@ -24,10 +24,6 @@ async function loadClipPage(
     ...entry,
     hasFile: services.clipStorage.hasFile(entry.clip.filePath),
   }));
-}
-
-function flattenPages({ pages }: InfiniteData<ListedClip[]>): ListedClip[] {
-  return pages.flat();
 }
 
 /** When filter changes, the previous list remains the data until the new one has loaded. */

@@ -3,7 +3,6 @@ import {
   useInfiniteQuery,
   useMutation,
   useQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -25,10 +24,7 @@ import { computeWakeStatistics, type WakeStatistics } from 'app/domain/wakeStati
 import { deleteNightClips } from 'app/engine/clipCleanup';
 
 import { useRuntime } from './hooks';
-
-function flattenPages({ pages }: InfiniteData<NightEntry[]>): NightEntry[] {
-  return pages.flat();
-}
+import { flattenPages } from './pagination';
 
 /** Returns the loaded pages of the history as one list, latest first. */
 export function useNightEntries(): UseInfiniteQueryResult<NightEntry[]> {

@@ -6,6 +6,7 @@ import { listNightWarnings } from 'app/domain/nightWarnings';
 import { readDeviceConditions } from 'app/engine/deviceConditions';
 
 import type { AppRuntime } from './appRuntime';
+import { enableCapture } from './enableCapture';
 import { useRuntime } from './hooks';
 import { useTaskRunner } from './useTaskRunner';
 
@@ -45,7 +46,7 @@ function selectPromptKind(
 
 export function useBedtimeFlow(): BedtimeFlow {
   const runtime = useRuntime();
-  const { services, flagsStore, settingsStore, alarmStore, nightStore } = runtime;
+  const { services, flagsStore, alarmStore, nightStore } = runtime;
   const runTask = useTaskRunner();
   const [prompt, setPrompt] = useState<BedtimePrompt | null>(null);
   const pendingNapMinutes = prompt?.napMinutes ?? null;
@@ -55,11 +56,6 @@ export function useBedtimeFlow(): BedtimeFlow {
     const kind = selectPromptKind(runtime, napMinutes, conditions);
     if (kind) setPrompt({ kind, napMinutes, conditions });
     else nightStore.getState().startNight(napMinutes);
-  }
-
-  async function enableCapture(): Promise<void> {
-    const permission = await services.microphone.requestPermission();
-    settingsStore.getState().updateValues({ captureEnabled: permission === 'granted' });
   }
 
   /** A failed permission request must not keep the night from starting. */
@@ -76,7 +72,7 @@ export function useBedtimeFlow(): BedtimeFlow {
     },
     answerCapture: (isAccepted) => {
       flagsStore.getState().updateValues({ hasAskedCapture: true });
-      continueAfterTask(isAccepted ? enableCapture() : Promise.resolve());
+      continueAfterTask(isAccepted ? enableCapture(runtime) : Promise.resolve());
     },
     startNight: () => nightStore.getState().startNight(pendingNapMinutes),
     cancelFlow: () => setPrompt(null),

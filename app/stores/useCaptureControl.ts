@@ -2,7 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { useServices, useSettings, useUpdateFlags, useUpdateSettings } from './hooks';
+import { enableCapture } from './enableCapture';
+import { useRuntime, useSettings, useUpdateFlags, useUpdateSettings } from './hooks';
 import { useTaskRunner } from './useTaskRunner';
 
 export interface CaptureControl {
@@ -16,7 +17,8 @@ export interface CaptureControl {
 }
 
 export function useCaptureControl(): CaptureControl {
-  const { lifecycle, microphone, system } = useServices();
+  const runtime = useRuntime();
+  const { lifecycle, microphone, system } = runtime.services;
   const isEnabled = useSettings((settings) => settings.captureEnabled);
   const updateSettings = useUpdateSettings();
   const updateFlags = useUpdateFlags();
@@ -36,8 +38,7 @@ export function useCaptureControl(): CaptureControl {
 
   async function requestCapture(): Promise<void> {
     if (permission === 'blocked') return system.openSettings('app');
-    const response = await microphone.requestPermission();
-    updateSettings({ captureEnabled: response === 'granted' });
+    await enableCapture(runtime);
     updateFlags({ hasAskedCapture: true });
     await refetch();
   }

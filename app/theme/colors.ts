@@ -3,8 +3,10 @@ export const colors = {
   surface: '#1D1838',
   surfaceRaised: '#2A2350',
   surfaceSelected: '#3A3168',
-  /** A translucent surface over the sky or behind a sheet. */
+  /** A translucent surface over the sky. */
   scrim: 'rgba(18, 14, 38, 0.72)',
+  scrimBorder: 'rgba(255, 255, 255, 0.16)',
+  /** Covers the screen behind a sheet. */
   backdrop: 'rgba(6, 4, 16, 0.62)',
   separator: 'rgba(255, 255, 255, 0.1)',
   text: '#F8F2EA',

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { colors } from './colors';
 import { layout } from './layout';
@@ -6,9 +6,17 @@ import { layout } from './layout';
 export const sharedStyles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   center: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: layout.gap },
+  /** Two texts at opposite ends of a line. The second wraps when both do not fit. */
+  splitRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: layout.gap,
+  },
   stack: { gap: layout.gap },
   /** A decorative layer that covers its parent and takes no touches. */
   overlay: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
@@ -26,3 +34,8 @@ export const sharedStyles = StyleSheet.create({
     gap: layout.gap,
   },
 });
+
+/** Returns the style of a circle that centres its content. */
+export function createCircleStyle(diameter: number): ViewStyle {
+  return { ...sharedStyles.center, width: diameter, height: diameter, borderRadius: diameter / 2 };
+}

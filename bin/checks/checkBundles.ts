@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import path from 'node:path';
 
-import { ROOT_DIRECTORY } from '../paths';
-import { readJson } from '../readJson';
-import { createTemporaryDirectory } from '../temporaryDirectory';
 import { defineCheck } from './assertions';
 import { runExpo } from './runExpo';
+import { ROOT_DIRECTORY, SOUND_DIRECTORY } from '../paths';
+import { readJson } from '../readJson';
+import { createTemporaryDirectory } from '../temporaryDirectory';
 
 const PLATFORMS = ['ios', 'android'] as const;
 type Platform = (typeof PLATFORMS)[number];
@@ -21,8 +21,8 @@ const MAX_ASSETS_MB = 25;
 
 /** Native resources are not in the export, but count towards the asset budget. */
 const BACKUP_SOUND_PATHS = {
-  ios: path.join(ROOT_DIRECTORY, 'app/assets/sounds/backup_alarm_ios.wav'),
-  android: path.join(ROOT_DIRECTORY, 'app/assets/sounds/backup_alarm_android.ogg'),
+  ios: path.join(SOUND_DIRECTORY, 'backup_alarm_ios.wav'),
+  android: path.join(SOUND_DIRECTORY, 'backup_alarm_android.ogg'),
 };
 
 function measureSizeMb(filePaths: string[]): number {

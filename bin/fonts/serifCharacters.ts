@@ -1,21 +1,10 @@
-import { readdirSync } from 'node:fs';
 import path from 'node:path';
+
+import { hasSerifGlyphs, LANGUAGES, type Language } from 'app/domain/language';
+import type { Season } from 'app/domain/season';
 
 import { ASSET_DIRECTORY, LOCALE_DIRECTORY } from '../paths';
 import { readJson } from '../readJson';
-
-type LocalizedText = Record<string, string>;
-
-interface SeasonText {
-  names: LocalizedText;
-  reading: string;
-  romaji: string;
-  meaning: LocalizedText;
-  solarTerm: LocalizedText;
-}
-
-/** Headings in these languages use the system font. */
-const SYSTEM_FONT_LANGUAGES = ['ko', 'zh-Hant'];
 
 /** Inclusive code point ranges that the subset keeps whether or not any text uses them. */
 const BASE_RANGES = {
@@ -34,25 +23,18 @@ function collectStrings(value: unknown): string[] {
   return typeof value === 'object' && value ? Object.values(value).flatMap(collectStrings) : [];
 }
 
-function listSerifLanguages(): string[] {
-  return readdirSync(LOCALE_DIRECTORY)
-    .filter((fileName) => fileName.endsWith('.json'))
-    .map((fileName) => path.basename(fileName, '.json'))
-    .filter((language) => !SYSTEM_FONT_LANGUAGES.includes(language));
-}
-
-function listTranslations(language: string): string[] {
+function listTranslations(language: Language): string[] {
   return collectStrings(readJson(path.join(LOCALE_DIRECTORY, `${language}.json`)));
 }
 
-function listSeasonTexts(language: string): string[] {
-  const seasons = readJson(path.join(ASSET_DIRECTORY, 'seasons.json')) as SeasonText[];
+function listSeasonTexts(language: Language): string[] {
+  const seasons = readJson(path.join(ASSET_DIRECTORY, 'seasons.json')) as Season[];
   return seasons.flatMap(({ names, reading, romaji, meaning, solarTerm }) =>
     collectStrings([names[language], reading, romaji, meaning[language], solarTerm[language]]),
   );
 }
 
-function listDateTexts(language: string): string[] {
+function listDateTexts(language: Language): string[] {
   // In every year, the first days of the 12 months include all 7 weekdays.
   const dates = Array.from({ length: 12 }, (_, monthIndex) => new Date(2000, monthIndex, 1));
   const dateFormat = new Intl.DateTimeFormat(language, { dateStyle: 'full' });
@@ -68,7 +50,7 @@ function listBaseCharacters(): string[] {
 
 /** Returns the distinct characters of the translations, seasons and dates that use the serif. */
 function listTextCharacters(): string[] {
-  const texts = listSerifLanguages().flatMap((language) => [
+  const texts = LANGUAGES.filter(hasSerifGlyphs).flatMap((language) => [
     ...listTranslations(language),
     ...listSeasonTexts(language),
     ...listDateTexts(language),

@@ -12,8 +12,9 @@ import {
   type Signal,
   splitSignal,
 } from './signal';
-import { PCM_CODEC, SOUND_DIRECTORY, VORBIS_CODEC, writeSoundFile } from './soundFile';
+import { PCM_CODEC, VORBIS_CODEC, writeSoundFile } from './soundFile';
 import { SOUND_PROFILES } from './soundProfiles';
+import { SOUND_DIRECTORY } from '../paths';
 
 const FOREGROUND_SOUND_ID = 'bushWarbler';
 const BACKGROUND_SOUND_ID = 'dawnChorus';

@@ -2,7 +2,8 @@ import path from 'node:path';
 
 import { encodeSignal } from './ffmpeg';
 import { createSignal } from './signal';
-import { PCM_CODEC, SOUND_DIRECTORY } from './soundFile';
+import { PCM_CODEC } from './soundFile';
+import { SOUND_DIRECTORY } from '../paths';
 
 const DURATION_SEC = 60;
 const SAMPLE_RATE_HZ = 8000;

@@ -4,9 +4,10 @@ import { SOUND_IDS, type SoundId } from 'app/domain/sound';
 
 import { BACKUP_INPUT_SOUND_IDS, buildBackupAlarms } from './backupAlarms';
 import { decodeFile } from './ffmpeg';
-import { SOUND_DIRECTORY, writeSoundFile } from './soundFile';
+import { writeSoundFile } from './soundFile';
 import { SOUND_PROFILES } from './soundProfiles';
 import { writeWaveform } from './waveform';
+import { SOUND_DIRECTORY } from '../paths';
 
 const USAGE = `Usage: bin/import-sound <soundId> <source file>
 soundId is one of: ${SOUND_IDS.join(', ')}`;

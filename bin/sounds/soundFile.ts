@@ -1,19 +1,17 @@
 import { copyFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { ASSET_DIRECTORY } from '../paths';
-import { createTemporaryDirectory } from '../temporaryDirectory';
 import { normalizeLoudness } from './dynamics';
 import { encodeSignal, type Loudness, measureLoudness } from './ffmpeg';
 import { getDurationSec, type Signal } from './signal';
+import { SOUND_DIRECTORY } from '../paths';
+import { createTemporaryDirectory } from '../temporaryDirectory';
 
 export interface EncodingTarget {
   codecArguments: string[];
   loudnessLufs: number;
   maxRangeLu?: number;
 }
-
-export const SOUND_DIRECTORY = path.join(ASSET_DIRECTORY, 'sounds');
 
 export const PCM_CODEC = ['-c:a', 'pcm_s16le'];
 // Perceptual noise substitution is off: on chirps it can produce clicks above full scale.

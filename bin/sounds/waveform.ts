@@ -5,9 +5,9 @@ import { format, resolveConfig } from 'prettier';
 
 import type { SoundId } from 'app/domain/sound';
 
-import { readJson } from '../readJson';
 import { computeRms, getDurationSec, type Signal, splitSignal } from './signal';
-import { SOUND_DIRECTORY } from './soundFile';
+import { SOUND_DIRECTORY } from '../paths';
+import { readJson } from '../readJson';
 
 const WAVEFORMS_PATH = path.join(SOUND_DIRECTORY, 'waveforms.json');
 

@@ -1,11 +1,11 @@
-import type { AudioOutput, PlayerOptions } from 'app/services/audioOutput';
+import type { AudioMode, AudioOutput, PlayerOptions } from 'app/services/audioOutput';
 
 import { FakeAudioPlayer } from './FakeAudioPlayer';
 import type { FakeClock } from './FakeClock';
 
 /** Silent players that advance with the fake clock. */
 export class FakeAudioOutput implements AudioOutput {
-  mode: 'playback' | 'recording' | null = null;
+  mode: AudioMode | null = null;
   /** The players that have not been released. */
   players: FakeAudioPlayer[] = [];
   /** Sound ids or URIs that fail to load. */
@@ -19,7 +19,7 @@ export class FakeAudioOutput implements AudioOutput {
     });
   }
 
-  async setMode(mode: 'playback' | 'recording'): Promise<void> {
+  async setMode(mode: AudioMode): Promise<void> {
     this.mode = mode;
   }
 

@@ -2,9 +2,9 @@ import type { Database } from 'app/db/database';
 import { clips } from 'app/db/schema';
 import { computeDurationSec, concatenateBytes } from 'app/domain/adts';
 import { computeExpiryCutoff, formatClipFilePath, type Clip } from 'app/domain/clip';
-import { computeClipLevels } from 'app/domain/clipLevels';
 import { normalizeSearchText } from 'app/domain/clipSearch';
 import type { Night } from 'app/domain/night';
+import { computeClipLevels } from 'app/domain/waveformLevels';
 import type { ClipAudio } from 'app/engine/clipExtractor';
 import type { ClipStorage } from 'app/services/clipStorage';
 import {

@@ -6,7 +6,7 @@ import { sharedStyles } from 'app/theme/sharedStyles';
 import type { SkyTheme } from 'app/theme/skies';
 
 import { Gradient } from './Gradient';
-import { Ridges, RIDGES_HEIGHT } from './Ridges';
+import { Ridges } from './Ridges';
 import { Stars } from './Stars';
 
 /** The height of the lowest point of the far ridge, as a fraction of the ridges' height. */
@@ -14,7 +14,7 @@ const HORIZON_FRACTION = 0.66;
 
 interface LandscapeProps {
   sky: SkyTheme;
-  ridgesHeight?: number;
+  ridgesHeight: number;
   /** The distance from the parent's bottom edge to the foot of the ridges. */
   bottomOffset?: number;
   /** Drawn in front of the sky and behind the ridges. */
@@ -24,7 +24,7 @@ interface LandscapeProps {
 /** Fills a parent that is as wide as the window with a sky above the ridges. */
 export const Landscape = memo(function Landscape({
   sky,
-  ridgesHeight = RIDGES_HEIGHT,
+  ridgesHeight,
   bottomOffset = 0,
   children,
 }: LandscapeProps): ReactElement {

@@ -13,14 +13,14 @@ interface RidgesProps {
   /** Far to near. A ridge without an entry has the background colour. */
   ridgeColors: readonly string[];
   width: number;
-  height?: number;
+  height: number;
 }
 
 /** Four mountain ridges along the bottom of their parent. A narrow width shows the centre. */
 export const Ridges = memo(function Ridges({
   ridgeColors,
   width,
-  height = RIDGES_HEIGHT,
+  height,
 }: RidgesProps): ReactElement {
   const visibleWidth = Math.min(ARTWORK_WIDTH, (width * RIDGES_HEIGHT) / height);
   const viewBox = [(ARTWORK_WIDTH - visibleWidth) / 2, ARTWORK_TOP, visibleWidth, RIDGES_HEIGHT];

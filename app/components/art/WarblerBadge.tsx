@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { artColors } from 'app/theme/artColors';
+
 import { PlumBranch, Warbler } from './Warbler';
 
 /** The warbler in a circle, for empty and error states. */
@@ -17,5 +19,5 @@ export function WarblerBadge({ size }: { size: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badge: { overflow: 'hidden', backgroundColor: '#45357C' },
+  badge: { overflow: 'hidden', backgroundColor: artColors.badgeSky },
 });

@@ -6,18 +6,14 @@ import { HOUR_MS } from 'app/domain/units';
 import { useNow } from 'app/stores/useNow';
 
 import { Moon } from './Moon';
-import { useIsMoonMirrored } from './useIsMoonMirrored';
 import { useMoonDescription } from './useMoonDescription';
 
-export function CurrentMoon(
-  props: Omit<ComponentProps<typeof Moon>, 'moonPhase' | 'isMirrored'>,
-): ReactElement {
+export function CurrentMoon(props: Omit<ComponentProps<typeof Moon>, 'moonPhase'>): ReactElement {
   const moon = computeMoonPhase(useNow(HOUR_MS));
-  const isMirrored = useIsMoonMirrored();
   const describeMoon = useMoonDescription();
   return (
     <View accessible role="img" aria-label={describeMoon(moon)}>
-      <Moon moonPhase={moon.moonPhase} isMirrored={isMirrored} {...props} />
+      <Moon moonPhase={moon.moonPhase} {...props} />
     </View>
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { useSettings } from 'app/stores/hooks';
+import { artColors } from 'app/theme/artColors';
+
 interface MoonProps {
   size: number;
   /** In [0, 1): 0 is new and 0.5 is full. */
   moonPhase: number;
-  /** Draws the moon as it appears from the southern hemisphere. */
-  isMirrored: boolean;
   litColor?: string;
   shadowColor?: string;
 }
@@ -34,10 +35,11 @@ function createLitPath(moonPhase: number, isMirrored: boolean): string {
 export function Moon({
   size,
   moonPhase,
-  isMirrored,
-  litColor = '#FDF0C8',
-  shadowColor = 'rgba(255, 255, 255, 0.16)',
+  litColor = artColors.moonLit,
+  shadowColor = artColors.moonShadow,
 }: MoonProps): ReactElement {
+  // At a southern latitude, the waxing moon is lit on the left.
+  const isMirrored = useSettings(({ lat }) => lat !== null && lat < 0);
   return (
     <Svg width={size} height={size} viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}>
       <Circle r={RADIUS} fill={shadowColor} />

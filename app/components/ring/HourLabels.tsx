@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { G, Text as SvgText } from 'react-native-svg';
+import { G } from 'react-native-svg';
 
+import { SvgLabel } from 'app/components/SvgLabel';
 import { computePolarPoint } from 'app/domain/polar';
 import { useLocale } from 'app/stores/hooks';
-import { fontFamilies } from 'app/theme/typography';
 
 const LABELLED_HOURS = [0, 3, 6, 9, 12, 15, 18, 21];
 
@@ -21,17 +21,16 @@ export function HourLabels({ radius, color, fontSize = 12 }: HourLabelsProps): R
       {LABELLED_HOURS.map((hour) => {
         const { x, y } = computePolarPoint(hour / 24, radius);
         return (
-          <SvgText
+          <SvgLabel
             key={hour}
             x={x}
             y={y + fontSize * 0.35}
             fill={color}
-            fontFamily={fontFamilies.figure}
             fontSize={fontSize}
             textAnchor="middle"
           >
             {String(uses24HourClock ? hour : hour % 12 || 12)}
-          </SvgText>
+          </SvgLabel>
         );
       })}
     </G>

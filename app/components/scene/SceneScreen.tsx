@@ -31,8 +31,12 @@ function StackedLayout({ header, children, ...sceneProps }: SceneScreenProps): R
   const { height: headerHeight, handleLayout: handleHeaderLayout } = useLayoutSize();
   const { height: stageHeight, handleLayout: handleStageLayout } = useLayoutSize();
   return (
-    <ScrollView bounces={false} style={sharedStyles.screen} contentContainerStyle={styles.growing}>
-      <View style={styles.growing}>
+    <ScrollView
+      bounces={false}
+      style={sharedStyles.screen}
+      contentContainerStyle={sharedStyles.grow}
+    >
+      <View style={sharedStyles.grow}>
         <SunriseScene
           {...sceneProps}
           headerHeight={headerHeight}
@@ -80,7 +84,6 @@ function SideBySideLayout({ header, children, ...sceneProps }: SceneScreenProps)
 }
 
 const styles = StyleSheet.create({
-  growing: { flexGrow: 1 },
   stage: { flexGrow: 1, minHeight: MIN_STAGE_HEIGHT },
   controls: { paddingTop: layout.gap, paddingHorizontal: SIDE_MARGIN },
   panel: { alignSelf: 'flex-end', width: '50%', backgroundColor: colors.scrim },

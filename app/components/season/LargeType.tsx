@@ -7,7 +7,7 @@ import { Touchable } from 'app/components/Touchable';
 import { useFlags, useUpdateFlags } from 'app/stores/hooks';
 import { colors } from 'app/theme/colors';
 import { layout } from 'app/theme/layout';
-import { sharedStyles } from 'app/theme/sharedStyles';
+import { createCircleStyle } from 'app/theme/sharedStyles';
 
 const LARGE_TYPE_SCALE = 1.375;
 
@@ -61,11 +61,6 @@ export function LargeTypeArea({ style, children }: LargeTypeAreaProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  button: {
-    ...sharedStyles.center,
-    width: layout.minTouchSize,
-    height: layout.minTouchSize,
-    borderRadius: layout.minTouchSize / 2,
-  },
+  button: createCircleStyle(layout.minTouchSize),
   checkedButton: { backgroundColor: colors.surface },
 });

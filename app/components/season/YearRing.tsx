@@ -1,9 +1,9 @@
-import { pointRadial } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { Text } from 'app/components/Text';
+import { createTickPath } from 'app/domain/polar';
 import { getQuarter, QUARTERS, SEASON_COUNT } from 'app/domain/season';
 import { colors } from 'app/theme/colors';
 import { sharedStyles } from 'app/theme/sharedStyles';
@@ -24,11 +24,9 @@ interface YearRingProps {
   label: string;
 }
 
-function createTickPath(seasonIndex: number, innerRadius: number): string {
-  const angleRad = (2 * Math.PI * (seasonIndex - 0.5)) / SEASON_COUNT;
-  const start = pointRadial(angleRad, innerRadius);
-  const end = pointRadial(angleRad, OUTER_RADIUS);
-  return `M${start.join(' ')}L${end.join(' ')}`;
+function createSeasonTickPath(seasonIndex: number, isCurrent: boolean): string {
+  const innerRadius = isCurrent ? CURRENT_INNER_RADIUS : INNER_RADIUS;
+  return createTickPath((seasonIndex - 0.5) / SEASON_COUNT, innerRadius, OUTER_RADIUS);
 }
 
 /** The year as 72 ticks, clockwise from the start of spring at the top. */
@@ -43,9 +41,7 @@ export function YearRing({
     return QUARTERS.map((quarter) => {
       const tickPaths = seasonIndexes
         .filter((index) => getQuarter(index) === quarter)
-        .map((index) =>
-          createTickPath(index, index === currentIndex ? CURRENT_INNER_RADIUS : INNER_RADIUS),
-        );
+        .map((index) => createSeasonTickPath(index, index === currentIndex));
       return <Path key={quarter} d={tickPaths.join('')} stroke={colors[quarter]} />;
     });
   }

@@ -17,7 +17,7 @@ import { Sheet } from './Sheet';
 interface TimeFormProps {
   initialMinutesOfDay: number;
   /** Returns a sentence that confirms what the typed time means. */
-  describeTime?: (minutesOfDay: number) => string;
+  describeTime: (minutesOfDay: number) => string;
   /** Returns the message for a well-formed time that cannot be accepted. */
   validateTime?: (minutesOfDay: number) => string | undefined;
   onSubmit: (minutesOfDay: number) => void;
@@ -100,7 +100,7 @@ function TimeForm({
           onChange={setPeriod}
         />
       )}
-      {describeTime && errorMessage === undefined && (
+      {errorMessage === undefined && (
         <Text size={14} color="textMuted" align="center">
           {'error' in result ? t('timeEntry.errors.empty') : describeTime(result.minutesOfDay)}
         </Text>

@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Touchable } from 'app/components/Touchable';
 import { colors } from 'app/theme/colors';
 import { layout } from 'app/theme/layout';
-import { sharedStyles } from 'app/theme/sharedStyles';
+import { createCircleStyle } from 'app/theme/sharedStyles';
 
 const PLAY_PATH = 'M8 5v14l11-7z';
 const PAUSE_PATH = 'M6.5 5h3.5v14H6.5zM14 5h3.5v14H14z';
@@ -37,10 +37,7 @@ export function PlayButton({
       aria-label={t(isPlaying ? 'common.pauseSound' : 'common.playSound', { soundName })}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[
-        sharedStyles.center,
-        { width: size, height: size, borderRadius: size / 2, backgroundColor },
-      ]}
+      style={[createCircleStyle(size), { backgroundColor }]}
     >
       <Svg width={glyphSize} height={glyphSize} viewBox="0 0 24 24">
         <Path

@@ -25,7 +25,6 @@ interface WaveformProps {
   progress: number | null;
   label: string;
   onSeek: (progress: number) => void;
-  isDisabled?: boolean;
 }
 
 /** Returns one path per colour, so that a list row mounts a few native views, not one per bar. */
@@ -44,14 +43,7 @@ function createBarPaths(levels: number[], width: number, height: number): Map<st
 }
 
 /** A sound drawn in the magma colour scale, as wide as its parent. A tap plays from that point. */
-export function Waveform({
-  levels,
-  height,
-  progress,
-  label,
-  onSeek,
-  isDisabled,
-}: WaveformProps): ReactElement {
+export function Waveform({ levels, height, progress, label, onSeek }: WaveformProps): ReactElement {
   const { width, handleLayout } = useLayoutSize();
   const adjustableProps = useAdjustableProps((direction) =>
     onSeek(clampValue((progress ?? 0) + direction * SEEK_STEP, 0, 1)),
@@ -75,7 +67,6 @@ export function Waveform({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round((progress ?? 0) * 100)}
-      disabled={isDisabled}
       onLayout={handleLayout}
       onPressIn={({ nativeEvent }) => (pressX.current = nativeEvent.locationX)}
       onPress={() => onSeek(clampValue(pressX.current / Math.max(1, width), 0, 1))}

@@ -11,7 +11,6 @@ import { getSunTimes } from 'app/domain/sunSchedule';
 import { MINUTE_MS } from 'app/domain/units';
 import { useFormatters } from 'app/stores/hooks';
 import { useNow } from 'app/stores/useNow';
-import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
 import { SunPathChart } from './SunPathChart';
@@ -76,12 +75,6 @@ function SunEvent({ type, at }: { type: 'sunrise' | 'sunset'; at: Date | null })
 
 const styles = StyleSheet.create({
   card: { gap: 8 },
-  splitRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: layout.gap,
-  },
+  splitRow: { ...sharedStyles.splitRow, alignItems: 'baseline' },
   eventLabel: { ...sharedStyles.row, gap: 6 },
 });

@@ -7,8 +7,7 @@ import Svg, { Circle, ClipPath, Defs, G, Line, Path, Rect } from 'react-native-s
 import { computeSunAltitudeDeg, type Coordinates } from 'app/astronomy/sunPosition';
 import { HORIZON_ALTITUDE_DEG } from 'app/astronomy/sunTimes';
 import { useLayoutSize } from 'app/components/hooks/useLayoutSize';
-import { getInstantOnDate, getLocalDate } from 'app/domain/localDate';
-import { MINUTES_PER_DAY } from 'app/domain/units';
+import { getEndOfDate, getInstantOnDate, getLocalDate } from 'app/domain/localDate';
 import { colors } from 'app/theme/colors';
 
 const CHART_HEIGHT = 124;
@@ -35,7 +34,7 @@ export function SunPathChart({ now, coordinates }: SunPathChartProps): ReactElem
   const skyClipId = useId();
   const today = getLocalDate(now);
   const startMs = getInstantOnDate(today, 0).getTime();
-  const endMs = getInstantOnDate(today, MINUTES_PER_DAY).getTime();
+  const endMs = getEndOfDate(today).getTime();
   const altitudesDeg = useMemo(
     () => sampleAltitudesDeg(startMs, endMs, coordinates),
     [startMs, endMs, coordinates],

@@ -3,10 +3,11 @@ import { area, line } from 'd3-shape';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Circle, G, Line, Path, Text as SvgText, type TextProps } from 'react-native-svg';
+import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 
 import { useLayoutSize } from 'app/components/hooks/useLayoutSize';
 import { useReduceMotion } from 'app/components/ReduceMotionProvider';
+import { SvgLabel } from 'app/components/SvgLabel';
 import {
   computeRampVolume,
   RAMP_PREVIEW_DURATION_SEC,
@@ -18,7 +19,6 @@ import { MINUTE_MS } from 'app/domain/units';
 import { useFormatters, usePlaybackStore } from 'app/stores/hooks';
 import { RAMP_PREVIEW_KEY } from 'app/stores/playbackStore';
 import { colors } from 'app/theme/colors';
-import { fontFamilies } from 'app/theme/typography';
 
 const GRAPH_HEIGHT = 156;
 const PLOT_INSETS = { top: 12, right: 10, bottom: 24, left: 42 };
@@ -64,19 +64,19 @@ export function RampGraph({ selectedStyle }: { selectedStyle: WakeStyle }): Reac
               y2={scaleY(volume)}
               stroke={colors.separator}
             />
-            <GraphLabel x={0} y={scaleY(volume) + 4}>
+            <SvgLabel x={0} y={scaleY(volume) + 4}>
               {formatPercent(volume)}
-            </GraphLabel>
+            </SvgLabel>
           </G>
         ))}
         {MINUTE_TICKS.map((minutes) => (
-          <GraphLabel key={minutes} x={scaleX(minutes * MINUTE_MS)} y={tickY} textAnchor="middle">
+          <SvgLabel key={minutes} x={scaleX(minutes * MINUTE_MS)} y={tickY} textAnchor="middle">
             {String(minutes)}
-          </GraphLabel>
+          </SvgLabel>
         ))}
-        <GraphLabel x={width} y={tickY} textAnchor="end">
+        <SvgLabel x={width} y={tickY} textAnchor="end">
           {formatDuration(AXIS_DURATION_MS)}
-        </GraphLabel>
+        </SvgLabel>
         {WAKE_STYLES.map((style) => (
           <Curve
             key={style}
@@ -88,12 +88,6 @@ export function RampGraph({ selectedStyle }: { selectedStyle: WakeStyle }): Reac
         <PreviewMarker wakeStyle={selectedStyle} computePoint={computePoint} />
       </Svg>
     </View>
-  );
-}
-
-function GraphLabel(props: TextProps): ReactElement {
-  return (
-    <SvgText fill={colors.textMuted} fontFamily={fontFamilies.figure} fontSize={12} {...props} />
   );
 }
 
@@ -127,7 +121,7 @@ function Curve({
         strokeDasharray={isSelected ? 'none' : '4 4'}
       />
       <Circle cx={endX} cy={endY} r={4.5} fill={color} />
-      <GraphLabel
+      <SvgLabel
         x={nameX + offsetX}
         y={nameY + offsetY}
         fill={color}
@@ -135,7 +129,7 @@ function Curve({
         textAnchor={textAnchor}
       >
         {t(`wakeStyle.${wakeStyle}`)}
-      </GraphLabel>
+      </SvgLabel>
     </G>
   );
 }

@@ -1,6 +1,6 @@
 import { computeDaysUntilExpiry, formatClipFilePath, parseClipFilePath } from 'app/domain/clip';
-import { computeClipLevels } from 'app/domain/clipLevels';
 import { normalizeSearchText } from 'app/domain/clipSearch';
+import { computeClipLevels } from 'app/domain/waveformLevels';
 
 test.each([
   ['2027-02-01T02:00:00Z', 14],
@@ -33,6 +33,13 @@ test('waveform levels run from 0 at the baseline to 1 at the peak', () => {
   const levelsDb = [...Array(300).fill(-60), ...Array(300).fill(-20)];
 
   expect(computeClipLevels(levelsDb, -60)).toEqual([...Array(48).fill(0), ...Array(48).fill(1)]);
+});
+
+test('a sample that ends exactly at a bar boundary belongs to the earlier bar', () => {
+  // The first 54 of 96 bars hold exactly 117 of 208 samples.
+  const levelsDb = [...Array(116).fill(-60), -20, ...Array(91).fill(-60)];
+
+  expect(computeClipLevels(levelsDb, -60).indexOf(1)).toBe(53);
 });
 
 test('waveform levels are flat without samples', () => {

@@ -8,10 +8,8 @@ import { Screen } from 'app/components/Screen';
 import { LargeTypeArea, LargeTypeButton, useLargeType } from 'app/components/season/LargeType';
 import { YearRing } from 'app/components/season/YearRing';
 import { Text } from 'app/components/Text';
-import { getLocalDate } from 'app/domain/localDate';
 import { getSeasonIndexOnDate, QUARTERS, SEASON_COUNT } from 'app/domain/season';
-import { MINUTE_MS } from 'app/domain/units';
-import { useNow } from 'app/stores/useNow';
+import { useToday } from 'app/stores/useToday';
 import { layout } from 'app/theme/layout';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
@@ -20,7 +18,7 @@ const SECTION_KEYS = ['calendar', 'history', 'sun', 'collecting'] as const;
 export function AboutSeasonsScreen(): ReactElement {
   const { t } = useTranslation();
   const { textScale } = useLargeType();
-  const currentIndex = getSeasonIndexOnDate(getLocalDate(useNow(MINUTE_MS)));
+  const currentIndex = getSeasonIndexOnDate(useToday());
 
   return (
     <Screen title={t('aboutSeasons.title')} trailingButton={<LargeTypeButton />}>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Callout, type CalloutProps } from 'app/components/Callout';
 import { RowCard } from 'app/components/Card';
 import { useServices } from 'app/stores/hooks';
-import { useTaskRunner } from 'app/stores/useTaskRunner';
+import { useOpenSystemSettings } from 'app/stores/useOpenSystemSettings';
 
 const LIMITS = {
   ios: [
@@ -26,19 +26,19 @@ const LIMITS = {
 export function PlatformLimits(): ReactElement {
   const { t } = useTranslation();
   const { system } = useServices();
-  const runTask = useTaskRunner();
+  const openSystemSettings = useOpenSystemSettings();
   const actions: Record<string, CalloutProps['action']> = {
     iosFocus: {
       label: t('common.openSettings'),
-      onPress: () => runTask(system.openSettings('app')),
+      onPress: () => openSystemSettings('app'),
     },
     androidDoNotDisturb: {
       label: t('conditions.openSoundSettings'),
-      onPress: () => runTask(system.openSettings('sound')),
+      onPress: () => openSystemSettings('sound'),
     },
     androidBattery: {
       label: t('alarmCheck.limits.androidBattery.action'),
-      onPress: () => runTask(system.openSettings('batteryOptimization')),
+      onPress: () => openSystemSettings('batteryOptimization'),
     },
   };
   return (

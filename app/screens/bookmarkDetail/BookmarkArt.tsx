@@ -7,7 +7,6 @@ import { Gradient } from 'app/components/art/Gradient';
 import { Ridges } from 'app/components/art/Ridges';
 import { Stars } from 'app/components/art/Stars';
 import { Moon } from 'app/components/moon/Moon';
-import { useIsMoonMirrored } from 'app/components/moon/useIsMoonMirrored';
 import { useMoonDescription } from 'app/components/moon/useMoonDescription';
 import { VerticalText } from 'app/components/season/VerticalText';
 import { getQuarter, type Season } from 'app/domain/season';
@@ -32,7 +31,6 @@ interface BookmarkArtProps {
 export function BookmarkArt({ season, moon, height }: BookmarkArtProps): ReactElement {
   const { t } = useTranslation();
   const name = useLocale(({ language }) => season.names[language]);
-  const isMoonMirrored = useIsMoonMirrored();
   const describeMoon = useMoonDescription();
   const { gradientStops, ridgeColors } = quarterThemes[getQuarter(season.index)];
   const scale = height / BASE_HEIGHT;
@@ -48,12 +46,7 @@ export function BookmarkArt({ season, moon, height }: BookmarkArtProps): ReactEl
       <Ridges ridgeColors={[...ridgeColors, colors.surface]} width={width} height={84 * scale} />
       {moon && (
         <View style={styles.moon}>
-          <Moon
-            size={48 * scale}
-            moonPhase={moon.moonPhase}
-            isMirrored={isMoonMirrored}
-            shadowColor={colors.surfaceSelected}
-          />
+          <Moon size={48 * scale} moonPhase={moon.moonPhase} shadowColor={colors.surfaceSelected} />
         </View>
       )}
       <View style={styles.texts}>

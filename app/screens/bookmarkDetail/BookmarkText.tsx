@@ -79,7 +79,7 @@ function ScalableRow({ label, value }: { label: string; value: string }): ReactE
     <View
       accessible
       aria-label={`${label}, ${value}`}
-      style={[styles.row, !isLargeType && styles.inlineRow]}
+      style={[styles.row, !isLargeType && sharedStyles.splitRow]}
     >
       <Text size={BODY_SIZE * textScale} color="textMuted" style={sharedStyles.shrink}>
         {label}
@@ -94,10 +94,4 @@ function ScalableRow({ label, value }: { label: string; value: string }): ReactE
 const styles = StyleSheet.create({
   container: { gap: layout.margin },
   row: { paddingVertical: 14 },
-  inlineRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: layout.gap,
-  },
 });

@@ -6,11 +6,9 @@ import { RowCard } from 'app/components/Card';
 import { QueryContent } from 'app/components/QueryContent';
 import { Screen } from 'app/components/Screen';
 import { SegmentedControl } from 'app/components/SegmentedControl';
-import { getLocalDate } from 'app/domain/localDate';
 import { getQuarter, getSeasonIndexOnDate, QUARTERS, type Quarter } from 'app/domain/season';
-import { MINUTE_MS } from 'app/domain/units';
 import { useLatestBookmarks } from 'app/stores/bookmarkQueries';
-import { useNow } from 'app/stores/useNow';
+import { useToday } from 'app/stores/useToday';
 
 import { CollectionCard } from './CollectionCard';
 import { SeasonGrid } from './SeasonGrid';
@@ -18,7 +16,7 @@ import { SeasonGrid } from './SeasonGrid';
 export function BookmarksScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useLatestBookmarks();
-  const today = getLocalDate(useNow(MINUTE_MS));
+  const today = useToday();
   const currentIndex = getSeasonIndexOnDate(today);
   const [selectedQuarter, setSelectedQuarter] = useState<Quarter>();
   const quarter = selectedQuarter ?? getQuarter(currentIndex);

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { Gradient } from 'app/components/art/Gradient';
 import { Icon } from 'app/components/Icon';
 import { Moon } from 'app/components/moon/Moon';
-import { useIsMoonMirrored } from 'app/components/moon/useIsMoonMirrored';
 import { useMoonDescription } from 'app/components/moon/useMoonDescription';
 import { VerticalText } from 'app/components/season/VerticalText';
 import { Text } from 'app/components/Text';
@@ -33,7 +32,6 @@ export function SeasonTile({ season, bookmark, isCurrent }: SeasonTileProps): Re
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLocale((state) => state.language);
-  const isMoonMirrored = useIsMoonMirrored();
   const describeMoon = useMoonDescription();
   const { index } = season;
 
@@ -69,7 +67,7 @@ export function SeasonTile({ season, bookmark, isCurrent }: SeasonTileProps): Re
         {bookmark && <Gradient stops={quarterThemes[getQuarter(index)].tileStops} />}
         <View style={styles.moon}>
           {bookmark ? (
-            <Moon size={MOON_SIZE} moonPhase={bookmark.moonPhase} isMirrored={isMoonMirrored} />
+            <Moon size={MOON_SIZE} moonPhase={bookmark.moonPhase} />
           ) : (
             <Icon name="bookmark" size={MOON_SIZE} color="accent" />
           )}

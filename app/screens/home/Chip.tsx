@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 11,
     paddingVertical: 3,
     borderWidth: 1,
-    borderColor: 'rgba(255, 255, 255, 0.16)',
+    borderColor: colors.scrimBorder,
     borderRadius: 22,
     backgroundColor: colors.scrim,
   },

@@ -70,17 +70,13 @@ export function HomeLayout({
 
   return (
     <GestureDetector gesture={scrollGesture}>
-      <ScrollView
-        bounces={false}
-        overScrollMode="never"
-        contentContainerStyle={styles.scrollContent}
-      >
+      <ScrollView bounces={false} overScrollMode="never" contentContainerStyle={sharedStyles.grow}>
         <Landscape
           sky={sky}
           ridgesHeight={Math.min(RIDGES_HEIGHT, height * 0.18)}
           bottomOffset={isWide ? 0 : actionsHeight - RIDGE_OVERLAP}
         />
-        <View style={[styles.content, safeAreaStyle]}>
+        <View style={[sharedStyles.grow, safeAreaStyle]}>
           <View style={styles.textInset}>{header}</View>
           {isWide ? (
             <View style={[styles.columns, { marginBottom: Math.max(0, (height - 480) / 2) }]}>
@@ -110,8 +106,6 @@ export function HomeLayout({
 }
 
 const styles = StyleSheet.create({
-  scrollContent: { flexGrow: 1 },
-  content: { flexGrow: 1 },
   textInset: { paddingHorizontal: 4 },
   dialArea: { ...sharedStyles.center, flexGrow: 1 },
   // The dial is out of the flow, so that its size does not change the area that determines it.

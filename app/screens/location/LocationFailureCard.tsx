@@ -4,21 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Callout } from 'app/components/Callout';
 import { RowCard } from 'app/components/Card';
 import { useAnnouncement } from 'app/components/hooks/useAnnouncement';
-import { useServices } from 'app/stores/hooks';
-import { useTaskRunner } from 'app/stores/useTaskRunner';
+import { useOpenSystemSettings } from 'app/stores/useOpenSystemSettings';
 
 import type { LocationFailure } from './useDeviceLocation';
 
 export function LocationFailureCard({ failure }: { failure: LocationFailure }): ReactElement {
   const { t } = useTranslation();
-  const { system } = useServices();
-  const runTask = useTaskRunner();
+  const openSystemSettings = useOpenSystemSettings();
   const title = t(`location.failures.${failure}.title`);
   useAnnouncement(title);
 
   const settingsAction = {
     label: t('common.openSettings'),
-    onPress: () => runTask(system.openSettings('app')),
+    onPress: () => openSystemSettings('app'),
   };
   return (
     <RowCard>

@@ -7,6 +7,7 @@ import { EmptyState } from 'app/components/EmptyState';
 import { QueryContent } from 'app/components/QueryContent';
 import type { StatisticsRange } from 'app/domain/trend';
 import { useNightEntries, useWakeStatistics } from 'app/stores/nightHistoryQueries';
+import { loadNextPage } from 'app/stores/pagination';
 import { useToday } from 'app/stores/useToday';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
@@ -27,10 +28,6 @@ export function MorningsView({ range, onRangeChange }: MorningsViewProps): React
   // Reads run in this order, so the charts are ready when the list first renders.
   const statisticsQuery = useWakeStatistics(range, useToday());
   const entriesQuery = useNightEntries();
-
-  function handleEndReached(): void {
-    if (entriesQuery.hasNextPage) void entriesQuery.fetchNextPage({ cancelRefetch: false });
-  }
 
   const { data: entries, isError } = entriesQuery;
   if (isError || !entries?.length) {
@@ -72,7 +69,9 @@ export function MorningsView({ range, onRangeChange }: MorningsViewProps): React
       )}
     </QueryContent>
   );
-  return <NightList entries={entries} header={charts} onEndReached={handleEndReached} />;
+  return (
+    <NightList entries={entries} header={charts} onEndReached={() => loadNextPage(entriesQuery)} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Separator } from 'app/components/Card';
 import { SectionTitle } from 'app/components/SectionTitle';
-import type { LocalDate } from 'app/domain/localDate';
+import { getMonthStartDate, getYear, type LocalDate } from 'app/domain/localDate';
 import { getMorningDate, type NightEntry } from 'app/domain/nightHistory';
 import { useFormatters } from 'app/stores/hooks';
 import { useToday } from 'app/stores/useToday';
@@ -19,7 +19,7 @@ interface ListItem {
 }
 
 function createListItems(entries: NightEntry[]): ListItem[] {
-  const months = entries.map(({ night }) => getMorningDate(night).slice(0, 7));
+  const months = entries.map(({ night }) => getMonthStartDate(getMorningDate(night)));
   return entries.map((entry, index) => ({
     entry,
     isFirstOfMonth: months[index] !== months[index - 1],
@@ -64,7 +64,7 @@ export function NightList({ entries, header, onEndReached }: NightListProps): Re
 
 function MonthTitle({ date }: { date: LocalDate }): ReactElement {
   const { formatDate } = useFormatters();
-  const isCurrentYear = useToday().startsWith(date.slice(0, 4));
+  const isCurrentYear = useToday().startsWith(getYear(date));
   return (
     <View style={styles.monthTitle}>
       <SectionTitle title={formatDate(date, isCurrentYear ? 'month' : 'monthYear')} />

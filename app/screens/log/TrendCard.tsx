@@ -6,6 +6,7 @@ import { Card } from 'app/components/Card';
 import { Icon, type IconName } from 'app/components/Icon';
 import { Text } from 'app/components/Text';
 import { Touchable } from 'app/components/Touchable';
+import { sharedStyles } from 'app/theme/sharedStyles';
 
 import { TrendBars } from './TrendBars';
 import type { TrendChart } from './trendChart';
@@ -24,9 +25,9 @@ export function TrendCard(chart: TrendChart): ReactElement {
         aria-label={summary}
         accessibilityHint={t('log.showValues')}
         onPress={() => setIsSheetOpen(true)}
-        style={styles.grow}
+        style={sharedStyles.grow}
       >
-        <Card style={styles.grow}>
+        <Card style={sharedStyles.grow}>
           <Text variant="caption" color="textMuted">
             {title}
           </Text>
@@ -73,14 +74,13 @@ export function EmptyTrendCard({
   );
   if (!onPress) return card;
   return (
-    <Touchable aria-label={message} onPress={() => onPress()} style={styles.grow}>
+    <Touchable aria-label={message} onPress={() => onPress()} style={sharedStyles.grow}>
       {card}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
   plot: { height: 50, marginTop: 'auto', paddingTop: 6 },
   emptyCard: { flexGrow: 1, justifyContent: 'space-between', gap: 6 },
 });

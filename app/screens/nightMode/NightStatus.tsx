@@ -7,8 +7,8 @@ import { SLEEP_SOUND_ICONS } from 'app/components/sound/soundIcons';
 import { getAlarmSubject } from 'app/domain/alarm';
 import { getAlarmReadiness, type ConditionName } from 'app/domain/deviceConditions';
 import type { Night } from 'app/domain/night';
-import { DISTANT_WAKE_TIME_MS } from 'app/domain/nightWarnings';
-import { planWeekdayAlarms } from 'app/domain/weekdayAlarms';
+import { isWakeTimeDistant } from 'app/domain/nightWarnings';
+import { findNextWeekdayAlarm } from 'app/domain/weekdayAlarms';
 import { useAlarmStore, useFormatters, useNightStore } from 'app/stores/hooks';
 import { useDeviceConditions } from 'app/stores/useDeviceConditions';
 import { useTaskRunner } from 'app/stores/useTaskRunner';
@@ -112,12 +112,11 @@ function ScheduleWarnings({ night }: { night: Night }): ReactElement {
   const { formatTime, formatTimeUntil } = useFormatters();
   const dismissWeekdayAlarm = useAlarmStore((state) => state.dismissWeekdayAlarm);
   const inputs = useWeekdayAlarmInputs();
-  const [nextAlarm] = planWeekdayAlarms(inputs, 1);
-  const isDistant = night.wakeAt.getTime() - inputs.now.getTime() > DISTANT_WAKE_TIME_MS;
+  const nextAlarm = findNextWeekdayAlarm(inputs);
   const duration = formatTimeUntil(night.wakeAt, inputs.now);
   return (
     <>
-      {isDistant && (
+      {isWakeTimeDistant(night.wakeAt, inputs.now) && (
         <StatusLine
           isWarning
           icon="clock"

@@ -8,9 +8,9 @@ import { useIsShortWindow } from 'app/components/hooks/useIsShortWindow';
 import { QueryContent } from 'app/components/QueryContent';
 import { Screen } from 'app/components/Screen';
 import { Text } from 'app/components/Text';
-import { getLocalDate } from 'app/domain/localDate';
+import { getYear } from 'app/domain/localDate';
 import type { Night } from 'app/domain/night';
-import { getMorningDate, type NightDetail } from 'app/domain/nightHistory';
+import { getMorningDate, getNightStartDate, type NightDetail } from 'app/domain/nightHistory';
 import { clampValue } from 'app/domain/range';
 import type { ScreenProps } from 'app/navigation/routes';
 import { useFormatters } from 'app/stores/hooks';
@@ -79,9 +79,9 @@ function NightContent({ detail }: { detail: NightDetail }): ReactElement {
 function NightHeading({ night }: { night: Night }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const startDate = getLocalDate(night.goodNightAt, night.startUtcOffsetMinutes);
+  const startDate = getNightStartDate(night);
   const endDate = getMorningDate(night);
-  const year = endDate.slice(0, 4);
+  const year = getYear(endDate);
   const isCurrentYear = useToday().startsWith(year);
 
   function formatHeading(): string {

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RowCard } from 'app/components/Card';
 import { FigureRow } from 'app/components/FigureRow';
 import { useNightTexts } from 'app/components/ring/useNightTexts';
 import type { NightDetail } from 'app/domain/nightHistory';
 import { colors, type ColorName } from 'app/theme/colors';
+import { createCircleStyle } from 'app/theme/sharedStyles';
 
 export function RingLegend({ detail }: { detail: NightDetail }): ReactElement {
   const { t } = useTranslation();
@@ -49,9 +50,5 @@ export function RingLegend({ detail }: { detail: NightDetail }): ReactElement {
 }
 
 function Swatch({ color }: { color: ColorName }): ReactElement {
-  return <View style={[styles.swatch, { backgroundColor: colors[color] }]} />;
+  return <View style={[createCircleStyle(10), { backgroundColor: colors[color] }]} />;
 }
-
-const styles = StyleSheet.create({
-  swatch: { width: 10, height: 10, borderRadius: 5 },
-});

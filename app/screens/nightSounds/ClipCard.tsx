@@ -10,6 +10,7 @@ import { Text } from 'app/components/Text';
 import { Touchable } from 'app/components/Touchable';
 import { computeDaysUntilExpiry, type Clip } from 'app/domain/clip';
 import type { ListedClip } from 'app/domain/clipList';
+import { useFormatters } from 'app/stores/hooks';
 import { layout } from 'app/theme/layout';
 
 import { ClipTranscript } from './ClipTranscript';
@@ -37,6 +38,7 @@ export function ClipCard({
   onDelete,
 }: ClipCardProps): ReactElement {
   const { t } = useTranslation();
+  const { formatSeconds } = useFormatters();
   const time = useClipTime(entry);
   const { clip, hasFile } = entry;
   const isPending = transcribingClipId === clip.id;
@@ -62,7 +64,7 @@ export function ClipCard({
       <View style={[styles.footer, canTranscribe && styles.wrappingFooter]}>
         <Text variant="caption" color="textMuted" style={styles.details}>
           <Text variant="caption">{time}</Text>
-          {` · ${t('format.seconds', { seconds: Math.round(clip.durationSec) })} · `}
+          {` · ${formatSeconds(clip.durationSec)} · `}
           <ExpiryText clip={clip} now={now} />
         </Text>
         <View style={styles.actions}>

@@ -11,6 +11,7 @@ import { usePlaybackCleanup } from 'app/components/sound/usePlaybackCleanup';
 import { computeDaysUntilExpiry, type Clip } from 'app/domain/clip';
 import type { ListedClip } from 'app/domain/clipList';
 import { MINUTE_MS } from 'app/domain/units';
+import { loadNextPage } from 'app/stores/pagination';
 import { useClipActions } from 'app/stores/useClipActions';
 import { useNow } from 'app/stores/useNow';
 import { layout } from 'app/theme/layout';
@@ -59,10 +60,6 @@ export function ClipList({
     else toggleStar(clip);
   }
 
-  function handleEndReached(): void {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-  }
-
   function renderItem({ item, index }: ListRenderItemInfo<ListedClip>): ReactElement {
     const isFirstOfNight = item.night.id !== entries?.[index - 1]?.night.id;
     return (
@@ -94,7 +91,7 @@ export function ClipList({
         }
         // Anchoring to a row would scroll the search field away when the results change.
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={handleEndReached}
+        onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={1}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

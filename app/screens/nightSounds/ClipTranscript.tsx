@@ -7,7 +7,7 @@ import { Icon } from 'app/components/Icon';
 import { Text } from 'app/components/Text';
 import type { Clip, TranscriptFailure } from 'app/domain/clip';
 import { useServices } from 'app/stores/hooks';
-import { useTaskRunner } from 'app/stores/useTaskRunner';
+import { useOpenSystemSettings } from 'app/stores/useOpenSystemSettings';
 import { colors } from 'app/theme/colors';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
@@ -52,7 +52,7 @@ export function ClipTranscript({ clip, isPending }: ClipTranscriptProps): ReactE
 function FailureMessage({ failure }: { failure: TranscriptFailure }): ReactElement {
   const { t } = useTranslation();
   const { system } = useServices();
-  const runTask = useTaskRunner();
+  const openSystemSettings = useOpenSystemSettings();
   return (
     <View style={styles.status}>
       <View style={styles.failureIcon}>
@@ -68,7 +68,7 @@ function FailureMessage({ failure }: { failure: TranscriptFailure }): ReactEleme
           <Button
             variant="text"
             label={t('common.openSettings')}
-            onPress={() => runTask(system.openSettings('app'))}
+            onPress={() => openSystemSettings('app')}
             style={styles.settingsButton}
           />
         )}

@@ -9,7 +9,7 @@ import type { Night } from 'app/domain/night';
 import { computeWarblerDueAt } from 'app/domain/nightTimeline';
 import { useFormatters } from 'app/stores/hooks';
 import { colors } from 'app/theme/colors';
-import { layout } from 'app/theme/layout';
+import { sharedStyles } from 'app/theme/sharedStyles';
 import type { GradientStop } from 'app/theme/skies';
 
 const BAR_STOPS = [0, 0.5, 1].map((offset): GradientStop => [
@@ -28,7 +28,7 @@ export function RampProgress({
   const { formatTime } = useFormatters();
   return (
     <View accessible style={styles.container}>
-      <View style={styles.labels}>
+      <View style={sharedStyles.splitRow}>
         <Text variant="caption" color="textOnSky">
           {t(`ringing.rise.${night.style}`)}
         </Text>
@@ -47,11 +47,5 @@ export function RampProgress({
 
 const styles = StyleSheet.create({
   container: { gap: 8, paddingHorizontal: 6, paddingBottom: 8 },
-  labels: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: layout.gap,
-  },
   bar: { height: 4, borderRadius: 2, overflow: 'hidden', backgroundColor: colors.surfaceRaised },
 });

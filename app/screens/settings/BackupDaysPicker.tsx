@@ -6,7 +6,7 @@ import { Text } from 'app/components/Text';
 import { Touchable } from 'app/components/Touchable';
 import { getLocalDate, listWeekdays } from 'app/domain/localDate';
 import { parseWakeTime } from 'app/domain/wakeTime';
-import { planWeekdayAlarms } from 'app/domain/weekdayAlarms';
+import { findNextWeekdayAlarm } from 'app/domain/weekdayAlarms';
 import { useAlarmStore, useFormatters, useLocale, useUpdateSettings } from 'app/stores/hooks';
 import { useTaskRunner } from 'app/stores/useTaskRunner';
 import { useWeekdayAlarmInputs } from 'app/stores/useWeekdayAlarmInputs';
@@ -24,7 +24,7 @@ export function BackupDaysPicker(): ReactElement {
   const hasFailure = useAlarmStore((state) => state.hasWeekdayAlarmFailure);
   const promptForPermission = useAlarmStore((state) => state.promptForPermission);
   const { backupDays, wakeTime } = inputs.settings;
-  const [nextAlarm] = planWeekdayAlarms(inputs, 1);
+  const nextAlarm = findNextWeekdayAlarm(inputs);
 
   function toggleDay(weekday: number): void {
     const otherDays = backupDays.filter((day) => day !== weekday);

@@ -10,6 +10,7 @@ import { DeleteAllSheet } from 'app/components/sheet/DeleteAllSheet';
 import { usePlaybackCleanup } from 'app/components/sound/usePlaybackCleanup';
 import { useFormatters, useRuntime, useServices } from 'app/stores/hooks';
 import { useCoordinates } from 'app/stores/useCoordinates';
+import { useOpenSystemSettings } from 'app/stores/useOpenSystemSettings';
 import { useTaskRunner } from 'app/stores/useTaskRunner';
 
 import { BackupSection, NightSection, WakingSection } from './AlarmSections';
@@ -59,7 +60,7 @@ function AboutSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { system } = useServices();
-  const runTask = useTaskRunner();
+  const openSystemSettings = useOpenSystemSettings();
   return (
     <>
       <SectionTitle title={t('settings.sections.about')} />
@@ -70,7 +71,7 @@ function AboutSection(): ReactElement {
           value={t('settings.languageName')}
           description={t('settings.languageDescription')}
           actionIcon="external-link"
-          onPress={() => runTask(system.openSettings('app'))}
+          onPress={() => openSystemSettings('app')}
         />
         <Row
           icon="battery-charging"

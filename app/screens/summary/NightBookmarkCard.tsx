@@ -6,13 +6,12 @@ import { Gradient } from 'app/components/art/Gradient';
 import { Card } from 'app/components/Card';
 import { Icon } from 'app/components/Icon';
 import { Moon } from 'app/components/moon/Moon';
-import { useIsMoonMirrored } from 'app/components/moon/useIsMoonMirrored';
 import { useMoonDescription } from 'app/components/moon/useMoonDescription';
 import { Text } from 'app/components/Text';
 import { Touchable } from 'app/components/Touchable';
 import type { Bookmark } from 'app/domain/bookmark';
-import { getLocalDate } from 'app/domain/localDate';
 import type { Night } from 'app/domain/night';
+import { getNightStartDate } from 'app/domain/nightHistory';
 import { getQuarter, getSeason } from 'app/domain/season';
 import { useBookmark, useLatestBookmarks } from 'app/stores/bookmarkQueries';
 import { useLocale } from 'app/stores/hooks';
@@ -30,9 +29,8 @@ interface NightBookmarkCardProps {
 export function NightBookmarkCard({ night, onPress }: NightBookmarkCardProps): ReactNode {
   const { t } = useTranslation();
   const language = useLocale((state) => state.language);
-  const isMoonMirrored = useIsMoonMirrored();
   const describeMoon = useMoonDescription();
-  const bookmark = useBookmark(getLocalDate(night.goodNightAt, night.startUtcOffsetMinutes)).data;
+  const bookmark = useBookmark(getNightStartDate(night)).data;
   const latestBookmarks = useLatestBookmarks().data;
   if (night.isNap || !bookmark || !latestBookmarks) return null;
 
@@ -55,14 +53,7 @@ export function NightBookmarkCard({ night, onPress }: NightBookmarkCardProps): R
             [0.7, colors.surface],
           ]}
         />
-        <View>
-          <Moon
-            size={44}
-            moonPhase={bookmark.moonPhase}
-            isMirrored={isMoonMirrored}
-            shadowColor={colors.surfaceSelected}
-          />
-        </View>
+        <Moon size={44} moonPhase={bookmark.moonPhase} shadowColor={colors.surfaceSelected} />
         <View style={sharedStyles.fill}>
           <Text variant="caption" color="accent">
             {caption}

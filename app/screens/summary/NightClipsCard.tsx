@@ -14,6 +14,7 @@ import { Text } from 'app/components/Text';
 import { getCaptureOutcome, type ListedClip } from 'app/domain/clipList';
 import type { Night } from 'app/domain/night';
 import { useNightClipSummary } from 'app/stores/clipQueries';
+import { useFormatters } from 'app/stores/hooks';
 
 const MAX_ROW_COUNT = 3;
 
@@ -56,7 +57,7 @@ export function NightClipsCard({ night, onOpenClips }: NightClipsCardProps): Rea
 }
 
 function ClipRow({ entry }: { entry: ListedClip }): ReactElement {
-  const { t } = useTranslation();
+  const { formatSeconds } = useFormatters();
   const time = useClipTime(entry);
   return (
     <View style={styles.row}>
@@ -66,7 +67,7 @@ function ClipRow({ entry }: { entry: ListedClip }): ReactElement {
         leading={<Text variant="figure">{time}</Text>}
         trailing={
           <Text variant="caption" color="textMuted" align="right" style={styles.duration}>
-            {t('format.seconds', { seconds: Math.round(entry.clip.durationSec) })}
+            {formatSeconds(entry.clip.durationSec)}
           </Text>
         }
       />

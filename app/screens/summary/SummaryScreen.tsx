@@ -11,8 +11,8 @@ import { RowCard } from 'app/components/Card';
 import { useIsShortWindow } from 'app/components/hooks/useIsShortWindow';
 import { NextAlarmRow } from 'app/components/NextAlarmRow';
 import { Text } from 'app/components/Text';
-import { getLocalDate } from 'app/domain/localDate';
 import type { Night } from 'app/domain/night';
+import { getMorningDate } from 'app/domain/nightHistory';
 import { useFormatters, useNightStore } from 'app/stores/hooks';
 import { colors } from 'app/theme/colors';
 import { layout } from 'app/theme/layout';
@@ -83,7 +83,7 @@ function SummaryHeader({ night }: { night: Night }): ReactElement {
   const { formatDate } = useFormatters();
   const insets = useSafeAreaInsets();
   const isShort = useIsShortWindow();
-  const date = getLocalDate(night.upAt ?? night.wakeAt, night.endUtcOffsetMinutes);
+  const date = getMorningDate(night);
   return (
     <View style={{ paddingTop: insets.top + 8, paddingBottom: isShort ? 104 : 124 }}>
       <Landscape sky={skies.dawn} ridgesHeight={RIDGES_HEIGHT} bottomOffset={-RIDGE_OVERLAP} />

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { HORIZON_ALTITUDE_DEG } from 'app/astronomy/sunTimes';
 import { Gradient } from 'app/components/art/Gradient';
 import { Card } from 'app/components/Card';
+import { SvgLabel } from 'app/components/SvgLabel';
 import { Text } from 'app/components/Text';
 import { useFormatters } from 'app/stores/hooks';
 import { colors } from 'app/theme/colors';
 import { layout } from 'app/theme/layout';
-import { sharedStyles } from 'app/theme/sharedStyles';
+import { createCircleStyle, sharedStyles } from 'app/theme/sharedStyles';
 import { skies } from 'app/theme/skies';
-import { fontFamilies } from 'app/theme/typography';
 
 // The drawing is to scale.
 const POINTS_PER_ARCMINUTE = 1.6;
@@ -34,20 +34,18 @@ export function HorizonDiagram(): ReactElement {
     <Card accessible role="img" aria-label={t('sunMethod.diagram.label')} style={styles.card}>
       <View style={styles.sky}>
         <Gradient stops={skies.evening.gradientStops} />
-        <View>
-          <Svg width={WIDTH} height={HORIZON_Y}>
-            {HALO_RADII.map((radius) => (
-              <Circle
-                key={radius}
-                cx={CENTER_X}
-                cy={APPARENT_SUN_Y}
-                r={radius}
-                fill={colors.sun}
-                opacity={0.2}
-              />
-            ))}
-          </Svg>
-        </View>
+        <Svg width={WIDTH} height={HORIZON_Y}>
+          {HALO_RADII.map((radius) => (
+            <Circle
+              key={radius}
+              cx={CENTER_X}
+              cy={APPARENT_SUN_Y}
+              r={radius}
+              fill={colors.sun}
+              opacity={0.2}
+            />
+          ))}
+        </Svg>
       </View>
       <View style={sharedStyles.center}>
         <Svg width={WIDTH} height={HEIGHT}>
@@ -67,15 +65,14 @@ export function HorizonDiagram(): ReactElement {
             />
           </G>
           <Circle cx={CENTER_X} cy={TRUE_SUN_Y} r={2.5} fill={colors.accent} />
-          <SvgText
+          <SvgLabel
             x={BRACKET_X + 8}
             y={(HORIZON_Y + TRUE_SUN_Y) / 2 + 6}
             fill={colors.text}
-            fontFamily={fontFamilies.figure}
             fontSize={16}
           >
             {`${formatNumber(-HORIZON_ALTITUDE_DEG)}°`}
-          </SvgText>
+          </SvgLabel>
         </Svg>
       </View>
       <View style={styles.legend}>
@@ -114,7 +111,7 @@ const styles = StyleSheet.create({
     padding: layout.margin,
   },
   legendItem: { ...sharedStyles.row, flexShrink: 1, gap: 6 },
-  swatch: { width: 12, height: 12, borderRadius: 6 },
+  swatch: createCircleStyle(12),
   apparentSun: { backgroundColor: colors.sun },
   trueSun: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.accent },
 });

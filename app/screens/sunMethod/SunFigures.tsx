@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Coordinates } from 'app/astronomy/sunPosition';
 import { RowCard } from 'app/components/Card';
-import { Row } from 'app/components/Row';
-import { getLocalDate } from 'app/domain/localDate';
+import { FigureRow } from 'app/components/FigureRow';
 import { computeSolarDay } from 'app/domain/solarDay';
-import { MINUTE_MS } from 'app/domain/units';
 import { useFormatters } from 'app/stores/hooks';
-import { useNow } from 'app/stores/useNow';
+import { useToday } from 'app/stores/useToday';
 
 const ANGLE_FORMAT: Intl.NumberFormatOptions = {
   minimumFractionDigits: 1,
@@ -19,7 +17,7 @@ const ANGLE_FORMAT: Intl.NumberFormatOptions = {
 export function SunFigures({ coordinates }: { coordinates: Coordinates }): ReactElement {
   const { t } = useTranslation();
   const { formatDuration, formatNumber, formatTimeWithSeconds } = useFormatters();
-  const today = getLocalDate(useNow(MINUTE_MS));
+  const today = useToday();
   const { solarNoonAt, noonAltitudeDeg, declinationDeg, daylightMs } = useMemo(
     () => computeSolarDay(today, coordinates),
     [today, coordinates],
@@ -41,13 +39,7 @@ export function SunFigures({ coordinates }: { coordinates: Coordinates }): React
   return (
     <RowCard>
       {rows.map((row) => (
-        <Row
-          key={row.label}
-          {...row}
-          labelColor="textMuted"
-          valueColor="text"
-          valueVariant="figure"
-        />
+        <FigureRow key={row.label} {...row} labelColor="textMuted" />
       ))}
     </RowCard>
   );

@@ -7,7 +7,7 @@ import { Icon } from 'app/components/Icon';
 import { computePolarPoint } from 'app/domain/polar';
 import { MINUTES_PER_DAY } from 'app/domain/units';
 import { colors } from 'app/theme/colors';
-import { sharedStyles } from 'app/theme/sharedStyles';
+import { createCircleStyle, sharedStyles } from 'app/theme/sharedStyles';
 
 import { DIAL, MARKER_TOUCH_SIZE } from './dialGeometry';
 import { useDialDrag, type DialDragOptions } from './useDialDrag';
@@ -33,9 +33,7 @@ export function RingMarker({
   return (
     <GestureDetector gesture={drag}>
       <Animated.View aria-hidden style={[styles.touchTarget, positionStyle]}>
-        <View
-          style={[styles.disc, { width: discSize, height: discSize, borderRadius: discSize / 2 }]}
-        >
+        <View style={[createCircleStyle(discSize), styles.disc]}>
           <Icon name="feather" size={Math.round(discSize / 2)} color="onAccent" />
         </View>
       </Animated.View>
@@ -50,10 +48,5 @@ const styles = StyleSheet.create({
     width: MARKER_TOUCH_SIZE,
     height: MARKER_TOUCH_SIZE,
   },
-  disc: {
-    ...sharedStyles.center,
-    borderWidth: 2,
-    borderColor: colors.background,
-    backgroundColor: colors.accent,
-  },
+  disc: { borderWidth: 2, borderColor: colors.background, backgroundColor: colors.accent },
 });
