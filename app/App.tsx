@@ -29,9 +29,9 @@ export function App({ services }: { services: Services }): ReactElement {
   const { localeStore, runtime, hasFailed, retryLaunch, eraseDatabase } = useStore(
     getLaunchStore(services),
   );
-  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [hasLoadedFonts, fontError] = useFonts(FONT_FILES);
   // Without its fonts the app still works, in the system font.
-  const isReady = (areFontsLoaded || fontError !== null) && (runtime !== null || hasFailed);
+  const isReady = (hasLoadedFonts || fontError !== null) && (runtime !== null || hasFailed);
 
   useEffect(() => {
     if (fontError) logger.logError('Loading the fonts failed', fontError);

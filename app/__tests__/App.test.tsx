@@ -59,19 +59,19 @@ describe('a database that does not open', () => {
 });
 
 describe('a render error in Night mode', () => {
-  let failingFunction;
+  let phaseNameSpy;
 
   async function renderFailingNight() {
     allowErrorLog();
     const app = await renderNight();
-    failingFunction = jest.spyOn(moonPhaseName, 'getMoonPhaseName').mockImplementation(() => {
+    phaseNameSpy = jest.spyOn(moonPhaseName, 'getMoonPhaseName').mockImplementation(() => {
       throw new Error('Render failure');
     });
     await app.jumpClockTo('2027-02-09T00:00');
     return app;
   }
 
-  afterEach(() => failingFunction.mockRestore());
+  afterEach(() => phaseNameSpy.mockRestore());
 
   test('says that the alarm is still running', async () => {
     await renderFailingNight();
@@ -89,7 +89,7 @@ describe('a render error in Night mode', () => {
 
   test('returns to Night mode on Retry', async () => {
     const app = await renderFailingNight();
-    failingFunction.mockRestore();
+    phaseNameSpy.mockRestore();
 
     await app.pressButton('Retry');
 

@@ -75,7 +75,7 @@ describe('after a force-quit during the night', () => {
   });
 });
 
-describe('when the backup rings over the birds', () => {
+describe('when the backup rings during the wake sound', () => {
   async function ringMutedNight() {
     const app = await renderNight({ now: '2027-02-09T06:58' });
     app.device.deviceStatus.mediaVolume = 0;
@@ -168,7 +168,7 @@ describe('"Good night" warns', () => {
     expect(screen.getByText('All set')).toBeOnTheScreen();
   });
 
-  test('after 03:00 that the weekday alarm stays, and can turn it off', async () => {
+  test('after 03:00 with a button that dismisses the weekday alarm', async () => {
     const app = await renderNight({ now: '2027-02-09T03:30', settings: BACKUP_ON_TUESDAY });
 
     await app.pressButton('Turn off for today');

@@ -32,7 +32,7 @@ describe('the ramp', () => {
     ]);
   });
 
-  test('starts at 1% after the morning birds played at full volume', async () => {
+  test('starts at 1% after the Player ran at full volume', async () => {
     const app = await renderApp({
       settings: { wakeSound: 'dawnChorus' },
       flags: { playerVolume: 1 },
@@ -93,7 +93,7 @@ test('the backup does not ring after the warbler has sounded', async () => {
 test('a night runs on player status events alone', async () => {
   const app = await renderNight();
   await app.lockScreen();
-  app.device.clock.areTimersRunning = () => false;
+  app.device.clock.hasRunningTimers = () => false;
 
   await app.advanceClockTo('2027-02-09T07:20:17');
 

@@ -17,7 +17,7 @@ test.each([
       Dimensions.set({ window: { ...window, width: 844, height: 390 } });
     },
   ],
-])('the birds continue after %s', async (_, interruptApp) => {
+])('the wake sound continues after %s', async (_, interruptApp) => {
   const app = await renderRinging('07:05');
 
   await app.runAction(() => interruptApp(app.device));
@@ -27,7 +27,7 @@ test.each([
 });
 
 describe('"Five more minutes"', () => {
-  async function snoozeAt(time) {
+  async function snoozeAlarmAt(time) {
     const app = await renderRinging(time);
     await app.pressButton('Five more minutes');
     return app;
@@ -38,7 +38,7 @@ describe('"Five more minutes"', () => {
     ['07:15:30', 0.267],
     ['07:16:00', 0.577],
   ])('at 07:10 gives a volume at %s of %d', async (time, expectedVolume) => {
-    const app = await snoozeAt('07:10');
+    const app = await snoozeAlarmAt('07:10');
 
     await app.advanceClockTo(`2027-02-09T${time}`);
 
@@ -50,7 +50,7 @@ describe('"Five more minutes"', () => {
     ['07:18:00', '07:26:00'],
     ['07:20:30', '07:28:30'],
   ])('at %s sets the backup for %s', async (time, expectedTime) => {
-    const app = await snoozeAt(time);
+    const app = await snoozeAlarmAt(time);
 
     expect(app.device.alarmScheduler.getPendingTimes()).toEqual([
       new Date(`2027-02-09T${expectedTime}`),
@@ -58,7 +58,7 @@ describe('"Five more minutes"', () => {
   });
 
   test('cancels its backup when the warbler has sounded again', async () => {
-    const app = await snoozeAt('07:20:30');
+    const app = await snoozeAlarmAt('07:20:30');
 
     await app.advanceClockTo('2027-02-09T07:27');
 
@@ -66,7 +66,7 @@ describe('"Five more minutes"', () => {
   });
 
   test('continues after a relaunch', async () => {
-    const app = await snoozeAt('07:20:30');
+    const app = await snoozeAlarmAt('07:20:30');
     app.killApp();
     await app.jumpClockTo('2027-02-09T07:23');
 
@@ -90,7 +90,7 @@ describe('"I’m up"', () => {
   test.each([
     ['07:05', 0.3],
     ['07:15', 0.492],
-  ])('at %s can keep the birds playing at %d', async (time, expectedVolume) => {
+  ])('at %s can continue the wake sound at %d', async (time, expectedVolume) => {
     const app = await renderRinging(time);
     await app.pressButton('I’m up');
 

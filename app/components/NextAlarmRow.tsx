@@ -15,7 +15,7 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** With less room than this for the text, the buttons move to their own line. */
+/** With less space than this for the text, the buttons move to their own line. */
 const MIN_STATUS_WIDTH = 100;
 
 interface StatusRowProps extends Pick<ViewProps, 'style'> {
@@ -49,24 +49,24 @@ export function NextAlarmRow({ style }: Pick<ViewProps, 'style'>): ReactNode {
   }
 
   if (orphanAlarm && orphanAlarm.fireAt > inputs.now) {
-    const onPress = (): void => runTask(alarms.stopAlarm(orphanAlarm));
+    const stopOrphanAlarm = (): void => runTask(alarms.stopAlarm(orphanAlarm));
     return (
       <StatusRow
         style={style}
         title={formatAlarm(orphanAlarm)}
-        actions={[{ label: t('nextAlarm.turnOff'), onPress }]}
+        actions={[{ label: t('nextAlarm.turnOff'), onPress: stopOrphanAlarm }]}
       />
     );
   }
   if (!nextAlarm) return null;
   if (alarms.hasWeekdayAlarmFailure) {
-    const onPress = (): void => navigation.navigate('AlarmCheck');
+    const openAlarmCheck = (): void => navigation.navigate('AlarmCheck');
     return (
       <StatusRow
         style={style}
         isFailure
         title={t('nextAlarm.notScheduled')}
-        actions={[{ label: t('nextAlarm.check'), onPress }]}
+        actions={[{ label: t('nextAlarm.check'), onPress: openAlarmCheck }]}
       />
     );
   }

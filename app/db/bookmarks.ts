@@ -8,13 +8,13 @@ import { bookmarks } from './schema';
 
 /** Does nothing when bookmark.date already has a bookmark. The night's row must exist. */
 export async function insertBookmark(database: Database, bookmark: NewBookmark): Promise<void> {
-  await database.write(['bookmarks'], (orm) =>
+  await database.runTransaction(['bookmarks'], (orm) =>
     orm.insert(bookmarks).values(bookmark).onConflictDoNothing({ target: bookmarks.date }),
   );
 }
 
 export async function findBookmark(database: Database, date: LocalDate): Promise<Bookmark | null> {
-  const [bookmark] = await database.read((orm) =>
+  const [bookmark] = await database.runQuery((orm) =>
     orm.select().from(bookmarks).where(eq(bookmarks.date, date)),
   );
   return bookmark ?? null;
@@ -22,7 +22,7 @@ export async function findBookmark(database: Database, date: LocalDate): Promise
 
 /** Returns the latest bookmark of each collected season, so at most 72 rows. */
 export function listLatestBookmarks(database: Database): Promise<Bookmark[]> {
-  return database.read((orm) => {
+  return database.runQuery((orm) => {
     const latestDates = orm
       .select({ date: max(bookmarks.date) })
       .from(bookmarks)
@@ -33,7 +33,7 @@ export function listLatestBookmarks(database: Database): Promise<Bookmark[]> {
 
 /** Returns the bookmarks of one season, oldest first. */
 export function listSeasonBookmarks(database: Database, seasonIndex: number): Promise<Bookmark[]> {
-  return database.read((orm) =>
+  return database.runQuery((orm) =>
     orm
       .select()
       .from(bookmarks)

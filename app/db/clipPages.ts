@@ -31,7 +31,7 @@ export async function listClipPage(
   filter: ClipFilter,
   previousEntry: ClipEntry | null,
 ): Promise<ClipEntry[]> {
-  return database.read((orm) =>
+  return database.runQuery((orm) =>
     orm
       .select({ clip: clips, night: nights })
       .from(nights)

@@ -13,15 +13,18 @@ import { runInTransaction } from './transaction';
 export type TableName = keyof typeof schema;
 type Operation<Result> = (orm: SqliteRemoteDatabase) => PromiseLike<Result>;
 
-/** Operations run one at a time, so an operation must not call read or write itself. */
+/** Operations run one at a time, so an operation must not start another operation. */
 export interface Database {
-  read: <Result>(operation: Operation<Result>) => Promise<Result>;
+  runQuery: <Result>(operation: Operation<Result>) => Promise<Result>;
   /** Runs operation in a transaction, then reports changedTables to the subscribers. */
-  write: <Result>(changedTables: TableName[], operation: Operation<Result>) => Promise<Result>;
+  runTransaction: <Result>(
+    changedTables: TableName[],
+    operation: Operation<Result>,
+  ) => Promise<Result>;
   /** Drops and recreates every table. */
-  reset: () => Promise<void>;
+  resetTables: () => Promise<void>;
   subscribe: (listener: (changedTables: TableName[]) => void) => Unsubscribe;
-  close: () => Promise<void>;
+  closeConnection: () => Promise<void>;
 }
 
 const TABLE_NAMES = Object.keys(schema) as TableName[];
@@ -48,7 +51,7 @@ function createDatabase(connection: SqlConnection): Database {
     return Promise.resolve(operation(orm)).catch(throwWithoutParameters);
   }
 
-  async function write<Result>(
+  async function runTransaction<Result>(
     changedTables: TableName[],
     operation: Operation<Result>,
   ): Promise<Result> {
@@ -60,11 +63,11 @@ function createDatabase(connection: SqlConnection): Database {
   }
 
   return {
-    read: (operation) => enqueueTask(() => runOperation(operation)),
-    write,
-    reset: () => write(TABLE_NAMES, () => recreateTables(connection)),
+    runQuery: (operation) => enqueueTask(() => runOperation(operation)),
+    runTransaction,
+    resetTables: () => runTransaction(TABLE_NAMES, () => recreateTables(connection)),
     subscribe: emitter.subscribe,
-    close: () => enqueueTask(connection.close),
+    closeConnection: () => enqueueTask(connection.close),
   };
 }
 

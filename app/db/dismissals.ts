@@ -7,11 +7,13 @@ import type { Database } from './database';
 import { dismissals } from './schema';
 
 export function listActiveDismissals(database: Database, now: Date): Promise<Dismissal[]> {
-  return database.read((orm) => orm.select().from(dismissals).where(gt(dismissals.expiresAt, now)));
+  return database.runQuery((orm) =>
+    orm.select().from(dismissals).where(gt(dismissals.expiresAt, now)),
+  );
 }
 
 export async function saveDismissal(database: Database, dismissal: Dismissal): Promise<void> {
-  await database.write(['dismissals'], (orm) =>
+  await database.runTransaction(['dismissals'], (orm) =>
     orm
       .insert(dismissals)
       .values(dismissal)
@@ -20,7 +22,7 @@ export async function saveDismissal(database: Database, dismissal: Dismissal): P
 }
 
 export async function deleteDismissal(database: Database, date: LocalDate): Promise<void> {
-  await database.write(['dismissals'], (orm) =>
+  await database.runTransaction(['dismissals'], (orm) =>
     orm.delete(dismissals).where(eq(dismissals.date, date)),
   );
 }

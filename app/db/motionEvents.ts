@@ -4,5 +4,5 @@ import type { Database } from './database';
 import { motionEvents } from './schema';
 
 export async function insertMotionEvent(database: Database, event: MotionEvent): Promise<void> {
-  await database.write(['motionEvents'], (orm) => orm.insert(motionEvents).values(event));
+  await database.runTransaction(['motionEvents'], (orm) => orm.insert(motionEvents).values(event));
 }

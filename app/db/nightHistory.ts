@@ -46,7 +46,7 @@ export async function listNightPage(
   database: Database,
   cursorNight: Night | null,
 ): Promise<NightEntry[]> {
-  return database.read((orm) =>
+  return database.runQuery((orm) =>
     orm
       .select({ night: nights, motionTimesMs: MOTION_TIMES_MS })
       .from(nights)
@@ -63,7 +63,7 @@ async function findAdjacentNightId(
   night: Night,
   direction: Direction,
 ): Promise<string | null> {
-  const [row] = await database.read((orm) =>
+  const [row] = await database.runQuery((orm) =>
     orm
       .select({ id: nights.id })
       .from(nights)
@@ -79,7 +79,7 @@ export async function findNightDetail(
   database: Database,
   nightId: string,
 ): Promise<NightDetail | null> {
-  const [row] = await database.read((orm) =>
+  const [row] = await database.runQuery((orm) =>
     orm
       .select({
         night: nights,
@@ -106,7 +106,7 @@ export async function listStatisticsNights(
 ): Promise<StatisticsNight[]> {
   const startAt = new Date(addLocalDays(startDate, -DATE_MARGIN_DAYS));
   const endAt = new Date(addLocalDays(endDate, DATE_MARGIN_DAYS));
-  return database.read((orm) =>
+  return database.runQuery((orm) =>
     orm
       .select({
         isNap: nights.isNap,
@@ -133,7 +133,7 @@ export async function updateNightUpAt(
   nightId: string,
   upAt: Date,
 ): Promise<void> {
-  await database.write(['nights'], (orm) =>
+  await database.runTransaction(['nights'], (orm) =>
     orm
       .update(nights)
       .set({ state: 'done', upAt })

@@ -6,14 +6,14 @@ import type { Database } from './database';
 import { nights } from './schema';
 
 export async function findNight(database: Database, nightId: string): Promise<Night | null> {
-  const [night] = await database.read((orm) =>
+  const [night] = await database.runQuery((orm) =>
     orm.select().from(nights).where(eq(nights.id, nightId)),
   );
   return night ?? null;
 }
 
 export async function findOpenNight(database: Database): Promise<Night | null> {
-  const [night] = await database.read((orm) =>
+  const [night] = await database.runQuery((orm) =>
     orm.select().from(nights).where(inArray(nights.state, OPEN_NIGHT_STATES)),
   );
   return night ?? null;
@@ -24,7 +24,7 @@ export async function listRecentNightIds(
   database: Database,
   nightCount: number,
 ): Promise<string[]> {
-  const rows = await database.read((orm) =>
+  const rows = await database.runQuery((orm) =>
     orm
       .select({ id: nights.id })
       .from(nights)
@@ -36,14 +36,14 @@ export async function listRecentNightIds(
 
 /** Inserts the night, or overwrites the row with its id. */
 export async function saveNight(database: Database, night: Night): Promise<void> {
-  await database.write(['nights'], (orm) =>
+  await database.runTransaction(['nights'], (orm) =>
     orm.insert(nights).values(night).onConflictDoUpdate({ target: nights.id, set: night }),
   );
 }
 
 /** Deletes the night with its motion and clip rows. Its bookmark and its clip files remain. */
 export async function deleteNight(database: Database, nightId: string): Promise<void> {
-  await database.write(['nights', 'motionEvents', 'clips', 'bookmarks'], (orm) =>
+  await database.runTransaction(['nights', 'motionEvents', 'clips', 'bookmarks'], (orm) =>
     orm.delete(nights).where(eq(nights.id, nightId)),
   );
 }

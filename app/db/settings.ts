@@ -6,12 +6,12 @@ import { settings } from './schema';
 const SETTINGS_ROW_ID = 1;
 
 export async function loadSettings(database: Database): Promise<Settings> {
-  const [row] = await database.read((orm) => orm.select().from(settings));
+  const [row] = await database.runQuery((orm) => orm.select().from(settings));
   return parseSettings(row ?? {});
 }
 
 export async function saveSettings(database: Database, values: Settings): Promise<void> {
-  await database.write(['settings'], (orm) =>
+  await database.runTransaction(['settings'], (orm) =>
     orm
       .insert(settings)
       .values({ id: SETTINGS_ROW_ID, ...values })

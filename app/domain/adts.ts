@@ -8,14 +8,14 @@ export interface AdtsFrame {
 }
 
 interface AdtsHeader {
-  frameLength: number;
+  frameByteCount: number;
   sampleRateHz: number;
 }
 
-const HEADER_LENGTH = 7;
+const HEADER_BYTE_COUNT = 7;
 const SAMPLES_PER_FRAME = 1024;
 /** AAC allows 6144 bits per channel in a frame. The header can carry a 2-byte checksum. */
-const MAX_FRAME_LENGTH = 6144 / 8 + HEADER_LENGTH + 2;
+const MAX_FRAME_BYTE_COUNT = 6144 / 8 + HEADER_BYTE_COUNT + 2;
 const SAMPLE_RATES_HZ = [
   96_000, 88_200, 64_000, 48_000, 44_100, 32_000, 24_000, 22_050, 16_000, 12_000, 11_025, 8000,
 ];
@@ -26,11 +26,11 @@ function parseHeader(view: DataView, offset: number): AdtsHeader | null {
   if (!hasSyncWord) return null;
   const sampleRateHz = SAMPLE_RATES_HZ[(view.getUint8(offset + 2) >> 2) & 0xf];
   const channelCount = (view.getUint16(offset + 2) >> 6) & 0x7;
-  const frameLength = (view.getUint32(offset + 2) >> 5) & 0x1fff;
+  const frameByteCount = (view.getUint32(offset + 2) >> 5) & 0x1fff;
   const blockCount = (view.getUint8(offset + 6) & 0x3) + 1;
   if (sampleRateHz === undefined || channelCount !== 1 || blockCount !== 1) return null;
-  if (frameLength <= HEADER_LENGTH || frameLength > MAX_FRAME_LENGTH) return null;
-  return { frameLength, sampleRateHz };
+  if (frameByteCount <= HEADER_BYTE_COUNT || frameByteCount > MAX_FRAME_BYTE_COUNT) return null;
+  return { frameByteCount, sampleRateHz };
 }
 
 /**
@@ -41,13 +41,13 @@ export function parseAdtsFrames(bytes: Uint8Array): { frames: AdtsFrame[]; remai
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   const frames: AdtsFrame[] = [];
   let offset = 0;
-  while (offset + HEADER_LENGTH <= bytes.length) {
+  while (offset + HEADER_BYTE_COUNT <= bytes.length) {
     const header = parseHeader(view, offset);
     if (header === null) {
       offset += 1;
       continue;
     }
-    const endOffset = offset + header.frameLength;
+    const endOffset = offset + header.frameByteCount;
     if (endOffset > bytes.length) break;
     frames.push({
       bytes: bytes.subarray(offset, endOffset),

@@ -6,8 +6,8 @@ import { HOUR_MS } from './units';
 import { planWeekdayAlarms, type WeekdayAlarmInputs } from './weekdayAlarms';
 
 /**
- * iOS holds 64 requests and an alarm takes 6. Eight weekday alarms leave room for a night's old and
- * new backup and for a test alarm.
+ * iOS holds 64 requests and an alarm takes 6. Eight weekday alarms leave slots for a night's old
+ * and new backup and for a test alarm.
  */
 const WEEKDAY_ALARM_LIMITS: Record<DevicePlatform, number> = { ios: 8, android: 30 };
 /** The OS can deliver an alarm minutes late, so a due alarm stays until the user acts. */

@@ -30,7 +30,7 @@ export function getClipUtcOffsetMinutes({ clip, night }: ClipEntry): number {
 
 export type CaptureOutcome = 'quiet' | Exclude<CaptureState, 'off' | 'recording' | 'finished'>;
 
-/** Returns what a night's clips do not tell by themselves, or null when there is nothing to add. */
+/** Returns null when capture was off, or when it finished with at least one clip. */
 export function getCaptureOutcome(state: CaptureState, clipCount: number): CaptureOutcome | null {
   switch (state) {
     case 'off':

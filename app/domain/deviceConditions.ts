@@ -18,7 +18,7 @@ export interface DeviceConditions {
 }
 
 const ALARM_PROBLEMS = ['backupNotPermitted', 'volumeMuted', 'volumeLow', 'silentMode'] as const;
-/** A condition that can keep the birds or the backup from being heard. */
+/** A condition that can make the wake sound or the backup inaudible. */
 export type AlarmProblem = (typeof ALARM_PROBLEMS)[number];
 
 const BATTERY_HINTS = ['notCharging', 'batteryLow'] as const;

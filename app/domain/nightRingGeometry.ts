@@ -38,7 +38,7 @@ export function computeNightArc(night: Night): RingArc | null {
  * Returns the positions on the bed arc of the timesMs within night. The instant of a UTC offset
  * change is not stored, so the change is distributed over the arc.
  */
-export function computeMarkerMinutes(night: Night, timesMs: number[]): number[] {
+export function computeEventMinutes(night: Night, timesMs: number[]): number[] {
   const { startMinutes, endMinutes } = computeBedArc(night);
   const startMs = night.goodNightAt.getTime();
   const durationMs = Math.max(1, getNightEndAt(night).getTime() - startMs);

@@ -73,7 +73,7 @@ export function computePlaybackTarget(
   };
 }
 
-/** Returns the volume at which the birds continue after "I'm up". */
+/** Returns the volume at which the wake sound continues after "I'm up". */
 export function computeMorningVolume({ style, wakeAt, upAt }: Night): number {
   const elapsedMs = (upAt ?? wakeAt).getTime() - wakeAt.getTime();
   return Math.max(MIN_MORNING_VOLUME, computeRampVolume(style, elapsedMs));

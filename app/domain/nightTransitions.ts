@@ -86,9 +86,9 @@ export function snoozeNight(night: Night, now: Date): Night {
 }
 
 /** Returns whether an audible warbler play that finished at now makes the backup unnecessary. */
-export function canCancelBackup(night: Night, now: Date): boolean {
-  const wasRampAudible = (night.rampStartMediaVolume ?? 0) > 0;
-  return wasRampAudible && now >= computeWarblerDueAt(night) && now < night.backupAt;
+export function isBackupCancellable(night: Night, now: Date): boolean {
+  const hasAudibleRampStart = (night.rampStartMediaVolume ?? 0) > 0;
+  return hasAudibleRampStart && now >= computeWarblerDueAt(night) && now < night.backupAt;
 }
 
 /** Ends the night as 'done' at upAt, or as 'abandoned' when upAt is null. */

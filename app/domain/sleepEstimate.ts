@@ -1,7 +1,7 @@
 import type { Night } from './night';
 import { MINUTE_MS, SECOND_MS } from './units';
 
-const STILL_WINDOW_MS = 20 * MINUTE_MS;
+const MOTION_FREE_WINDOW_MS = 20 * MINUTE_MS;
 const MIN_MOTION_COVERAGE = 0.5;
 
 /** For 'timeInBed' and 'nap', durationMs is the whole time from goodNightAt to upAt. */
@@ -9,7 +9,7 @@ export type SleepEstimate =
   { kind: 'sleep' | 'timeInBed' | 'nap'; durationMs: number } | { kind: 'unknown' };
 
 /**
- * Returns the time from the start of the first motion-free window of STILL_WINDOW_MS to upAt.
+ * Returns the time from the start of the first motion-free window of MOTION_FREE_WINDOW_MS to upAt.
  * motionTimesMs must be ascending; values outside the night are ignored.
  */
 export function estimateSleepDuration(
@@ -28,9 +28,9 @@ export function estimateSleepDuration(
 
   let windowStartMs = startMs;
   for (const motionMs of motionTimesMs) {
-    if (motionMs - windowStartMs >= STILL_WINDOW_MS) break;
+    if (motionMs - windowStartMs >= MOTION_FREE_WINDOW_MS) break;
     windowStartMs = Math.max(windowStartMs, motionMs);
   }
   const durationMs = endMs - windowStartMs;
-  return durationMs >= STILL_WINDOW_MS ? { kind: 'sleep', durationMs } : { kind: 'unknown' };
+  return durationMs >= MOTION_FREE_WINDOW_MS ? { kind: 'sleep', durationMs } : { kind: 'unknown' };
 }

@@ -67,7 +67,7 @@ export async function cleanUpClips(context: ClipContext): Promise<void> {
 /** Clears what a killed process left: pending transcriptions and temporary recordings. */
 export async function recoverClipsAtLaunch({ database, services }: ClipContext): Promise<void> {
   try {
-    services.microphone.deleteLeftoverRecordings();
+    services.microphone.deleteStaleRecordings();
   } finally {
     await resetPendingTranscripts(database);
   }

@@ -12,7 +12,7 @@ import { createRetryingWriter } from './retryingWriter';
 const logger = createLogger('clipRecorder');
 
 const TICK_INTERVAL_MS = 100;
-/** A longer or a negative interval between ticks is taken for a change of the clock. */
+/** A longer or a negative interval between ticks is treated as a change of the clock. */
 const MAX_TICK_INTERVAL_MS = 2 * SECOND_MS;
 const READ_INTERVAL_MS = SECOND_MS;
 const START_TIMEOUT_MS = 15 * SECOND_MS;
@@ -23,7 +23,7 @@ interface Capture {
   extractor: ClipExtractor;
 }
 
-/** The audio mode is global, so a recorder that has been superseded must leave it alone. */
+/** The audio mode is global, so a recorder that has been superseded must not change it. */
 let latestRecorderId = 0;
 
 /** Captures the night's clips. Call it in the foreground, where a recording can start. */
@@ -67,17 +67,17 @@ export function startClipRecorder(options: NightRecorderOptions): NightRecorder 
     }
   }
 
-  async function stopRecording({ recording, extractor }: Capture): Promise<void> {
+  async function flushCapture({ recording, extractor }: Capture): Promise<void> {
     rowWriter.retryFailedWrites();
-    // stop() can hang, so the clips are written before it and again with the frames it flushes.
+    // stopRecording can hang, so the clips are written before it and again with its last frames.
     writeIncompleteClips(extractor);
-    extractor.appendBytes(await recording.stop());
+    extractor.appendBytes(await recording.stopRecording());
     writeIncompleteClips(extractor);
   }
 
   async function releaseResources(): Promise<void> {
     // The mode does not wait for the recording: in recording mode, iOS can mute the backup alarm.
-    const tasks = [capture ? stopRecording(capture) : Promise.resolve(), restorePlaybackMode()];
+    const tasks = [capture ? flushCapture(capture) : Promise.resolve(), restorePlaybackMode()];
     for (const result of await Promise.allSettled(tasks)) {
       if (result.status === 'rejected') logger.logError('Failed to end capture', result.reason);
     }
@@ -118,7 +118,7 @@ export function startClipRecorder(options: NightRecorderOptions): NightRecorder 
     const permission = await microphone.getPermission();
     if (night.captureState === 'capReached') return endCapture('capReached');
     if (permission !== 'granted') return endCapture('denied');
-    microphone.deleteLeftoverRecordings();
+    microphone.deleteStaleRecordings();
     if (isStorageLow()) return endCapture('lowStorage');
     const capturedSec = await sumNightClipDurationSec(database, night.id);
     const extractor = createClipExtractor(capturedSec * SECOND_MS);
@@ -149,7 +149,7 @@ export function startClipRecorder(options: NightRecorderOptions): NightRecorder 
     const elapsedMs = isClockChange ? TICK_INTERVAL_MS : intervalMs;
     previousTickMs = nowMs;
     uptimeMs += elapsedMs;
-    // Only the frames tell how much time has really passed.
+    // After a clock change, only the frames give the elapsed time.
     if (isClockChange) nextReadMs = uptimeMs;
 
     if (uptimeMs >= nextRowRetryMs) {
@@ -167,12 +167,12 @@ export function startClipRecorder(options: NightRecorderOptions): NightRecorder 
     }
   }
 
-  async function stop(): Promise<void> {
+  async function stopRecorder(): Promise<void> {
     // A recording that an interruption paused for good has missed the rest of the night.
     endCapture(isPaused ? 'failed' : 'finished');
     await shutdown;
   }
 
   startCapture().catch(handleFailure);
-  return { handleTick, stop };
+  return { handleTick, stopRecorder };
 }

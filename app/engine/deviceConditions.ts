@@ -8,7 +8,7 @@ const logger = createLogger('deviceConditions');
 
 const READ_TIMEOUT_SEC = 2;
 
-async function readOrNull<Value>(
+async function readValueOrNull<Value>(
   { clock }: Services,
   name: string,
   reading: Promise<Value>,
@@ -22,16 +22,16 @@ async function readOrNull<Value>(
 }
 
 export function readMediaVolume(services: Services): Promise<number | null> {
-  return readOrNull(services, 'mediaVolume', services.deviceStatus.getMediaVolume());
+  return readValueOrNull(services, 'mediaVolume', services.deviceStatus.getMediaVolume());
 }
 
 export async function readDeviceConditions(services: Services): Promise<DeviceConditions> {
   const { alarmScheduler, deviceStatus } = services;
   const [notificationPermission, mediaVolume, isSilentMode, battery] = await Promise.all([
-    readOrNull(services, 'notificationPermission', alarmScheduler.getPermission()),
+    readValueOrNull(services, 'notificationPermission', alarmScheduler.getPermission()),
     readMediaVolume(services),
-    readOrNull(services, 'isSilentMode', deviceStatus.getSilentMode()),
-    readOrNull(services, 'battery', deviceStatus.getBatteryStatus()),
+    readValueOrNull(services, 'isSilentMode', deviceStatus.getSilentMode()),
+    readValueOrNull(services, 'battery', deviceStatus.getBatteryStatus()),
   ]);
   return { notificationPermission, mediaVolume, isSilentMode, battery };
 }

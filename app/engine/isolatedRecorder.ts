@@ -7,7 +7,7 @@ const logger = createLogger('isolatedRecorder');
 export interface IsolatedRecorder {
   handleTick: (nowMs: number) => void;
   /** Does nothing after the first call. */
-  stop: () => void;
+  stopRecorder: () => void;
 }
 
 /** Starts a recorder whose exceptions and hangs cannot reach the alarm. An exception stops it. */
@@ -18,13 +18,14 @@ export function startIsolatedRecorder(
   let recorder: NightRecorder | null = null;
   let isStopped = false;
 
-  function stop(): void {
+  function stopRecorder(): void {
     const stoppedRecorder = recorder;
     recorder = null;
     try {
-      if (stoppedRecorder) logger.logRejection('stop rejected', stoppedRecorder.stop());
+      if (stoppedRecorder)
+        logger.logRejection('stopRecorder rejected', stoppedRecorder.stopRecorder());
     } catch (error) {
-      logger.logError('stop threw', error);
+      logger.logError('stopRecorder threw', error);
     }
     isStopped = true;
   }
@@ -34,7 +35,7 @@ export function startIsolatedRecorder(
       recorder?.handleTick(nowMs);
     } catch (error) {
       logger.logError(`handleTick threw at nowMs ${nowMs}`, error);
-      stop();
+      stopRecorder();
     }
   }
 
@@ -48,5 +49,5 @@ export function startIsolatedRecorder(
   } catch (error) {
     logger.logError('startRecorder threw', error);
   }
-  return { handleTick, stop };
+  return { handleTick, stopRecorder };
 }

@@ -61,7 +61,7 @@ export function createManagedPlayer(
     onStatus(status);
   }
 
-  function playAtVolume(volume: number): void {
+  function playSoundAtVolume(volume: number): void {
     player ??= audioOutput.createPlayer({
       ...playerOptions,
       source: getSource(loadFailureCount),
@@ -81,7 +81,7 @@ export function createManagedPlayer(
       backoffCallCount -= 1;
     } else {
       try {
-        playAtVolume(volume);
+        playSoundAtVolume(volume);
       } catch (error) {
         reportFailure(error);
       }

@@ -46,7 +46,7 @@ export function startMotionRecorder(options: NightRecorderOptions): NightRecorde
       unsubscribe();
       unsubscribe = accelerometer.subscribe(handleSample);
     },
-    stop: async () => {
+    stopRecorder: async () => {
       storeCoverage();
       unsubscribe();
     },

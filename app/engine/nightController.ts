@@ -46,7 +46,7 @@ export class NightController {
   private snapshot = IDLE_SNAPSHOT;
   private session: NightSession | null = null;
   /** Seconds since the backup was last requested. */
-  private secondCount = 0;
+  private sinceBackupRequestSec = 0;
 
   constructor(
     private readonly context: EngineContext,
@@ -136,28 +136,28 @@ export class NightController {
 
   private handleSecond(now: Date, sincePlayerEventMs: number): void {
     const night = this.requireNight();
-    const wasSuspended = sincePlayerEventMs > SUSPENSION_THRESHOLD_MS;
+    const isAfterSuspension = sincePlayerEventMs > SUSPENSION_THRESHOLD_MS;
     if (isNightExpired(night, now)) this.endNight(null);
-    else if (wasSuspended && isAlarmMissed(night, now)) this.markMissed();
+    else if (isAfterSuspension && isAlarmMissed(night, now)) this.markMissed();
     else this.maintainBackup(night, now);
   }
 
   private maintainBackup(night: Night, now: Date): void {
     const { backupState } = night;
-    this.secondCount += 1;
-    if (backupState === 'pending' && this.secondCount > BACKUP_RESULT_TIMEOUT_SEC) {
+    this.sinceBackupRequestSec += 1;
+    if (backupState === 'pending' && this.sinceBackupRequestSec > BACKUP_RESULT_TIMEOUT_SEC) {
       this.updateNight({ backupState: 'failed' });
     } else if (backupState === 'cancelled' && now < computeWarblerDueAt(night)) {
       // The clock was set back, so the warbler that cancelled the backup came too early.
       this.replanNight({ ...night, backupState: 'pending' });
-    } else if (this.secondCount % RETRY_INTERVAL_SEC === 0) {
+    } else if (this.sinceBackupRequestSec % RETRY_INTERVAL_SEC === 0) {
       this.context.writer.retryFailedWrites();
       if (backupState === 'failed') this.onBackupChange();
     }
   }
 
   private replanNight(night: Night): void {
-    this.secondCount = 0;
+    this.sinceBackupRequestSec = 0;
     this.updateSnapshot({ openNight: night });
     this.onBackupChange();
     this.session?.applyChanges();
@@ -180,7 +180,7 @@ export class NightController {
   }
 
   private stopSession(): void {
-    this.session?.stop();
+    this.session?.stopSession();
     this.session = null;
   }
 

@@ -7,7 +7,7 @@ export interface NightRecorderOptions {
   night: Night;
   services: Services;
   database: Database;
-  /** Changes the Night row. Each call is a database write. Calls after stop() returns are ignored. */
+  /** Writes changes to the Night row. Calls after stopRecorder has returned are ignored. */
   updateNight: (changes: Partial<Pick<Night, 'captureState' | 'motionSampledSec'>>) => void;
 }
 
@@ -19,5 +19,5 @@ export interface NightRecorder {
   /** Called every 100 ms during capture and every second otherwise, at irregular intervals. */
   handleTick: (nowMs: number) => void;
   /** Reports its final state through updateNight synchronously, then releases its resources. */
-  stop: () => Promise<void>;
+  stopRecorder: () => Promise<void>;
 }

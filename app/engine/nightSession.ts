@@ -1,6 +1,6 @@
 import type { Night } from 'app/domain/night';
 import { computePlaybackTarget } from 'app/domain/nightTimeline';
-import { advanceNight, canCancelBackup } from 'app/domain/nightTransitions';
+import { advanceNight, isBackupCancellable } from 'app/domain/nightTransitions';
 import { SECOND_MS } from 'app/domain/units';
 import { createLogger } from 'app/logger';
 
@@ -35,7 +35,7 @@ export interface NightSession {
   /** Applies a change of the night or the settings without waiting for the next second. */
   applyChanges: () => void;
   setSleepSoundMuted: (isMuted: boolean) => void;
-  stop: () => void;
+  stopSession: () => void;
 }
 
 /** The session is silent until the first applyChanges or tick. */
@@ -75,7 +75,7 @@ export function createNightSession(
   function handleSecond(now: Date): void {
     options.onSecond(now, now.getTime() - lastPlayerEventMs);
     if (isStopped) return;
-    if (!isCaptureTime(now)) clipRecorder?.stop();
+    if (!isCaptureTime(now)) clipRecorder?.stopRecorder();
 
     const previousNight = getNight();
     const night = advanceNight(previousNight, now);
@@ -132,7 +132,7 @@ export function createNightSession(
       if (!getNight().warblerAt) updateNight({ warblerAt: clock.getNow() });
     },
     onWarblerConfirmed: () => {
-      if (!isStopped && canCancelBackup(getNight(), clock.getNow())) {
+      if (!isStopped && isBackupCancellable(getNight(), clock.getNow())) {
         updateNight({ backupState: 'cancelled' });
       }
     },
@@ -147,11 +147,11 @@ export function createNightSession(
   return {
     applyChanges,
     setSleepSoundMuted,
-    stop: () => {
+    stopSession: () => {
       audio.release();
       unsubscribeFromClock();
-      clipRecorder?.stop();
-      motionRecorder.stop();
+      clipRecorder?.stopRecorder();
+      motionRecorder.stopRecorder();
       isStopped = true;
     },
   };

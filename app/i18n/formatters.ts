@@ -58,14 +58,14 @@ function padNumber(value: number): string {
 
 export function createFormatters(
   { language, localeTag }: ResolvedLocale,
-  uses24HourClock: boolean,
+  is24HourClock: boolean,
   t: Translate,
 ): Formatters {
   // Constructing an Intl formatter is a slow native call in Hermes.
   const dateFormatters = new Map<DateFormat, Intl.DateTimeFormat>();
 
   function formatHour(hour: number): string {
-    if (uses24HourClock) return hour === 0 ? '00' : String(hour);
+    if (is24HourClock) return hour === 0 ? '00' : String(hour);
     // Japanese counts the hours of a 12-hour clock from 0 to 11.
     return String(hour % 12 === 0 && language !== 'ja' ? 12 : hour % 12);
   }
@@ -74,7 +74,7 @@ export function createFormatters(
     const hour = Math.floor(minutesOfDay / 60);
     return {
       digits: `${formatHour(hour)}:${padNumber(minutesOfDay % 60)}`,
-      period: uses24HourClock ? null : t(hour < 12 ? 'format.am' : 'format.pm'),
+      period: is24HourClock ? null : t(hour < 12 ? 'format.am' : 'format.pm'),
     };
   }
 

@@ -46,7 +46,7 @@ function createIosReaders(): SoundReaders {
   });
 
   // getVolume reads a hidden slider that can be stale while the phone is locked, and events are
-  // missed while the app is suspended. The lower value errs toward keeping the backup alarm.
+  // missed while the app is suspended. The lower value favours keeping the backup alarm.
   async function getMediaVolume(): Promise<number> {
     const { volume } = await getVolume();
     return Math.min(volume, lastEventVolume ?? volume);

@@ -7,7 +7,7 @@ function getPreferences(): LocalePreferences {
   const [calendar] = getCalendars();
   return {
     languageTags: getLocales().map((locale) => locale.languageTag),
-    uses24HourClock: calendar.uses24hourClock ?? false,
+    is24HourClock: calendar.uses24hourClock ?? false,
     // The library numbers Sunday 1.
     firstWeekday: (calendar.firstWeekday ?? Weekday.SUNDAY) - Weekday.SUNDAY,
     timeZone: calendar.timeZone,

@@ -47,7 +47,7 @@ function createRecording(recorder: AudioRecorder): Recording {
   if (!recorder.uri) throw new Error('The recorder has no uri after record()');
   const file = new File(recorder.uri);
   const handle = file.open(FileMode.ReadWrite);
-  let consumedLength = 0;
+  let consumedByteCount = 0;
   let hasFailed = false;
   const subscription = recorder.addListener('recordingStatusUpdate', (event) => {
     if (event.hasError || event.mediaServicesDidReset) hasFailed = true;
@@ -61,17 +61,17 @@ function createRecording(recorder: AudioRecorder): Recording {
   }
 
   function consumeBytes(): Uint8Array {
-    const unreadLength = (handle.size ?? 0) - consumedLength;
-    if (unreadLength <= 0) return new Uint8Array();
-    handle.offset = consumedLength;
-    const bytes = handle.readBytes(unreadLength);
-    handle.offset = consumedLength;
+    const unreadByteCount = (handle.size ?? 0) - consumedByteCount;
+    if (unreadByteCount <= 0) return new Uint8Array();
+    handle.offset = consumedByteCount;
+    const bytes = handle.readBytes(unreadByteCount);
+    handle.offset = consumedByteCount;
     handle.writeBytes(new Uint8Array(bytes.length));
-    consumedLength += bytes.length;
+    consumedByteCount += bytes.length;
     return bytes;
   }
 
-  async function stop(): Promise<Uint8Array> {
+  async function stopRecording(): Promise<Uint8Array> {
     subscription.remove();
     // On Android stop() rejects once the activity is gone. release() still frees the microphone.
     await recorder.stop().catch((error: unknown) => logger.logError('stop() failed', error));
@@ -84,7 +84,7 @@ function createRecording(recorder: AudioRecorder): Recording {
     }
   }
 
-  return { getStatus, consumeBytes, stop };
+  return { getStatus, consumeBytes, stopRecording };
 }
 
 async function startRecorder(format: EncoderFormat): Promise<Recording> {
@@ -120,7 +120,7 @@ export function createMicrophone(): Microphone {
       hasStartedRecording = true;
       return startRecorderWithFallback();
     },
-    deleteLeftoverRecordings: () => {
+    deleteStaleRecordings: () => {
       if (!hasStartedRecording) deleteIfPresent(getRecordingDirectory());
     },
   };

@@ -19,7 +19,7 @@ import { SunMethodScreen } from 'app/screens/sunMethod/SunMethodScreen';
 import { UsageAdviceScreen } from 'app/screens/usageAdvice/UsageAdviceScreen';
 import { WakingNotesScreen } from 'app/screens/wakingNotes/WakingNotesScreen';
 import { useNightStore } from 'app/stores/hooks';
-import type { NightState } from 'app/stores/nightStore';
+import type { NightStoreState } from 'app/stores/nightStore';
 
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -36,7 +36,11 @@ const BASE_SCREENS = {
 };
 const MORNING_ROUTES = { choice: 'Ringing', player: 'MorningPlayer', summary: 'Summary' } as const;
 
-function selectBaseRoute({ openNight, isMissed, morning }: NightState): keyof typeof BASE_SCREENS {
+function selectBaseRoute({
+  openNight,
+  isMissed,
+  morning,
+}: NightStoreState): keyof typeof BASE_SCREENS {
   if (isMissed) return 'MissedAlarm';
   if (openNight) return openNight.state === 'sleeping' ? 'NightMode' : 'Ringing';
   return morning ? MORNING_ROUTES[morning.step] : 'Tabs';
@@ -45,10 +49,10 @@ function selectBaseRoute({ openNight, isMissed, morning }: NightState): keyof ty
 /** The bottom of the stack follows the night's state. A change of it closes the screens above. */
 export function StackNavigator(): ReactElement {
   const baseRoute = useNightStore(selectBaseRoute);
-  const isReduceMotion = useReduceMotion();
+  const isMotionReduced = useReduceMotion();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: isReduceMotion ? 'fade' : 'default' }}
+      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
     >
       <Stack.Screen
         name={baseRoute}
@@ -59,7 +63,7 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen
           name="Player"
           component={PlayerScreen}
-          options={{ animation: isReduceMotion ? 'fade' : 'slide_from_bottom' }}
+          options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
         />
         <Stack.Screen name="NightRing" component={NightRingScreen} />
         <Stack.Screen name="NightClips" component={NightClipsScreen} />

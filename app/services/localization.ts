@@ -1,7 +1,7 @@
 export interface LocalePreferences {
   /** BCP 47 tags, most preferred first. */
   languageTags: string[];
-  uses24HourClock: boolean;
+  is24HourClock: boolean;
   /** 0 is Sunday. */
   firstWeekday: number;
   /** The IANA name of the device zone. */

@@ -14,7 +14,7 @@ export interface Recording {
   /** Returns the bytes appended since the previous call, and overwrites them on disk with zeros. */
   consumeBytes: () => Uint8Array;
   /** Releases the microphone, deletes the file and returns the bytes that were not consumed. */
-  stop: () => Promise<Uint8Array>;
+  stopRecording: () => Promise<Uint8Array>;
 }
 
 export interface Microphone {
@@ -23,5 +23,5 @@ export interface Microphone {
   /** Needs the foreground and the 'recording' audio mode. On Android it may never settle. */
   startRecording: () => Promise<Recording>;
   /** Deletes the files that a killed process left. Does nothing after a startRecording call. */
-  deleteLeftoverRecordings: () => void;
+  deleteStaleRecordings: () => void;
 }

@@ -12,7 +12,7 @@ import { createLogger } from 'app/logger';
 import type { Services } from 'app/services/services';
 
 import { createAlarmStore, type AlarmState } from './alarmStore';
-import { createNightStore, type NightState } from './nightStore';
+import { createNightStore, type NightStoreState } from './nightStore';
 import { createPersistedStore, type PersistedState } from './persistedStore';
 import { createPlaybackStore, type PlaybackState } from './playbackStore';
 import { createQueryClient } from './queryClient';
@@ -27,7 +27,7 @@ export interface AppRuntime {
   queryClient: QueryClient;
   settingsStore: StoreApi<PersistedState<Settings>>;
   flagsStore: StoreApi<PersistedState<Flags>>;
-  nightStore: StoreApi<NightState>;
+  nightStore: StoreApi<NightStoreState>;
   alarmStore: StoreApi<AlarmState>;
   playbackStore: StoreApi<PlaybackState>;
   toastStore: StoreApi<ToastState>;
@@ -72,7 +72,7 @@ export async function createAppRuntime(
   settingsStore.subscribe((_, previous) => engine.handleSettingsChange(previous.values));
   writer.subscribe((hasWriteFailure) => {
     nightStore.setState({ hasWriteFailure });
-    // Night mode shows the failure without a toast, which would light up the room.
+    // Night mode shows the failure without a toast, which would be too bright.
     if (hasWriteFailure && !nightStore.getState().openNight) showToast(t('errors.saveFailed'));
   });
 
@@ -86,7 +86,7 @@ export async function createAppRuntime(
       engine.alarmController.cancelAllAlarms(),
       services.clipStorage.deleteAllFiles(),
       services.flagStorage.deleteFlags(),
-      database.reset().then(() => queryClient.resetQueries()),
+      database.resetTables().then(() => queryClient.resetQueries()),
     ]);
   }
 

@@ -9,7 +9,7 @@ import type { Services } from 'app/services/services';
 import type { AlarmState } from './alarmStore';
 import type { AppRuntime } from './appRuntime';
 import type { LocaleState } from './localeStore';
-import type { NightState } from './nightStore';
+import type { NightStoreState } from './nightStore';
 import type { PlaybackState } from './playbackStore';
 import type { ToastState } from './toastStore';
 
@@ -58,7 +58,7 @@ export function useUpdateFlags(): (changes: Partial<Flags>) => void {
   return useStore(useRuntime().flagsStore, (state) => state.updateValues);
 }
 
-export function useNightStore<Value>(selector: (state: NightState) => Value): Value {
+export function useNightStore<Value>(selector: (state: NightStoreState) => Value): Value {
   return useStore(useRuntime().nightStore, selector);
 }
 

@@ -25,7 +25,7 @@ async function openRuntime(services: Services, { translator }: LocaleState): Pro
   try {
     return await createAppRuntime(services, database, translator.t);
   } catch (error) {
-    await database.close();
+    await database.closeConnection();
     throw error;
   }
 }
@@ -41,14 +41,14 @@ function cancelOpenedAlarm({ alarmScheduler }: Services): void {
 function createLaunchStore(services: Services): StoreApi<LaunchState> {
   const localeStore = createLocaleStore(services);
 
-  async function launchApp({ shouldErase }: { shouldErase: boolean }): Promise<void> {
+  async function launchApp({ isEraseRequested }: { isEraseRequested: boolean }): Promise<void> {
     if (store.getState().isLaunching || store.getState().runtime) return;
     store.setState({ isLaunching: true });
     try {
-      if (shouldErase) await services.sqlStorage.deleteDatabase();
+      if (isEraseRequested) await services.sqlStorage.deleteDatabase();
       const runtime = await openRuntime(services, localeStore.getState());
       store.setState({ runtime, isLaunching: false, hasFailed: false });
-      if (shouldErase) await runtime.deleteAllData();
+      if (isEraseRequested) await runtime.deleteAllData();
     } catch (error) {
       logger.logError('Launch failed', error);
       store.setState({ isLaunching: false, hasFailed: true });
@@ -61,10 +61,10 @@ function createLaunchStore(services: Services): StoreApi<LaunchState> {
     runtime: null,
     isLaunching: false,
     hasFailed: false,
-    retryLaunch: () => launchApp({ shouldErase: false }),
-    eraseDatabase: () => launchApp({ shouldErase: true }),
+    retryLaunch: () => launchApp({ isEraseRequested: false }),
+    eraseDatabase: () => launchApp({ isEraseRequested: true }),
   }));
-  void launchApp({ shouldErase: false });
+  void launchApp({ isEraseRequested: false });
   return store;
 }
 

@@ -19,7 +19,7 @@ export function createLocaleStore({ localization, lifecycle }: Services): StoreA
   function createState(): LocaleState {
     const locale = resolveLocale(preferences.languageTags);
     const t = translator.getFixedT(locale.language);
-    const formatters = createFormatters(locale, preferences.uses24HourClock, t);
+    const formatters = createFormatters(locale, preferences.is24HourClock, t);
     return { ...preferences, ...locale, translator, formatters };
   }
 

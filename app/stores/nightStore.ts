@@ -12,7 +12,7 @@ const MORNING_TIMEOUT_MS = 6 * HOUR_MS;
 /** The screens that follow "I'm up", in order. 'player' is optional. */
 type MorningStep = 'choice' | 'player' | 'summary';
 
-export interface NightState extends NightSnapshot {
+export interface NightStoreState extends NightSnapshot {
   /** The night that "I'm up" has just closed, until the user leaves its summary. */
   morning: { night: Night; step: MorningStep; shownAt: Date } | null;
   /** True while a database write has failed and awaits its retry. */
@@ -32,9 +32,9 @@ export function createNightStore(
   engine: Engine,
   { clock, lifecycle }: Services,
   stopPlayback: () => void,
-): StoreApi<NightState> {
+): StoreApi<NightStoreState> {
   const { nightController } = engine;
-  const store = createStore<NightState>((set, get) => ({
+  const store = createStore<NightStoreState>((set, get) => ({
     ...nightController.getSnapshot(),
     morning: null,
     hasWriteFailure: false,
@@ -46,11 +46,11 @@ export function createNightStore(
     unmuteSleepSound: () => nightController.unmuteSleepSound(),
     snoozeAlarm: () => nightController.snoozeAlarm(),
     completeNight: (upAt) => {
-      const wasSinging = get().openNight?.state === 'ringing' && !get().isMissed;
+      const isRinging = get().openNight?.state === 'ringing' && !get().isMissed;
       const night = engine.completeNight(upAt);
       if (night)
         set({
-          morning: { night, step: wasSinging ? 'choice' : 'summary', shownAt: clock.getNow() },
+          morning: { night, step: isRinging ? 'choice' : 'summary', shownAt: clock.getNow() },
         });
     },
     cancelNight: () => nightController.cancelNight(),

@@ -23,7 +23,7 @@ interface PlaybackRequest extends Omit<PlayerOptions, 'statusIntervalMs' | 'onSt
   startSec?: number;
 }
 
-/** The one sound that plays outside a night: a preview, a clip or the morning birds. */
+/** The one sound that plays outside a night: a preview, a clip or the Player's loop. */
 export interface PlaybackState {
   /** null when nothing is loaded. */
   key: string | null;

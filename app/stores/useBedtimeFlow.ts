@@ -36,8 +36,8 @@ function selectPromptKind(
   const settings = settingsStore.getState().values;
   const permission = conditions.notificationPermission;
   // Android reports 'denied' before the first request.
-  const canPrompt = permission === 'undetermined' || permission === 'denied';
-  if (canPrompt && !flags.hasAskedNotifications) return 'notifications';
+  const isPromptAvailable = permission === 'undetermined' || permission === 'denied';
+  if (isPromptAvailable && !flags.hasAskedNotifications) return 'notifications';
   if (napMinutes === null && !flags.hasAskedCapture && !settings.captureEnabled) return 'capture';
   const { dismissals } = alarmStore.getState();
   const inputs = { settings, dismissals, openNight: null, now: services.clock.getNow() };

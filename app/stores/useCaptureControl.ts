@@ -9,7 +9,7 @@ import { useTaskRunner } from './useTaskRunner';
 export interface CaptureControl {
   isEnabled: boolean;
   /** True after a refusal, and when the setting is on without permission. */
-  needsPermission: boolean;
+  isPermissionMissing: boolean;
   isPermissionBlocked: boolean;
   /** Requests permission first. After a permanent refusal it opens the system settings instead. */
   enableCapture: () => void;
@@ -46,7 +46,7 @@ export function useCaptureControl(): CaptureControl {
   const isRefused = permission === 'denied' || permission === 'blocked';
   return {
     isEnabled,
-    needsPermission: isRefused || (isEnabled && permission === 'undetermined'),
+    isPermissionMissing: isRefused || (isEnabled && permission === 'undetermined'),
     isPermissionBlocked: permission === 'blocked',
     enableCapture: () => runTask(requestCapture()),
     disableCapture: () => updateSettings({ captureEnabled: false }),

@@ -21,7 +21,7 @@ interface ClipActions {
 export function useClipActions(): ClipActions {
   const runtime = useRuntime();
   const { database, playbackStore, queryClient } = runtime;
-  const starring = useMutation({
+  const starUpdate = useMutation({
     mutationFn: (clip: Clip) => updateClipStarred(database, clip.id, !clip.starred),
   });
   const deletion = useMutation({
@@ -42,7 +42,7 @@ export function useClipActions(): ClipActions {
   });
 
   return {
-    toggleStar: starring.mutate,
+    toggleStar: starUpdate.mutate,
     deleteClip: deletion.mutate,
     transcribeClip: (clip) => {
       if (!queryClient.isMutating({ mutationKey: TRANSCRIPTION_KEY })) transcription.mutate(clip);

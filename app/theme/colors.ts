@@ -34,7 +34,7 @@ export const colors = {
 export type ColorName = keyof typeof colors;
 export type Palette = Record<ColorName, string>;
 
-/** Dim amber on black, so that nothing opened from Night mode lights up the room. */
+/** Dim amber on black, which keeps Night mode and its sheets at a low luminance. */
 export const nightPalette: Palette = {
   ...colors,
   background: colors.nightBackground,

@@ -6,7 +6,7 @@ const COMPRESSOR_INPUT_LUFS = -20;
 const COMPRESSOR_OPTIONS = 'threshold=-38dB:knee=6:attack=5:release=400';
 const COMPRESSION_RATIOS = [1, 1.25, 1.5, 1.75, 2, 2.5, 3];
 
-/** The ceiling leaves room for inter-sample peaks and for the overshoot of a lossy codec. */
+/** The ceiling leaves headroom for inter-sample peaks and for the overshoot of a lossy codec. */
 const LIMITER_FILTER = 'alimiter=limit=-2dB:level=false:latency=true';
 const LIMITER_PADDING_SEC = 1;
 

@@ -67,10 +67,10 @@ export class FakeAudioOutput implements AudioOutput {
     this.players.forEach((player) => player.pause());
   }
 
-  endInterruption({ shouldResume }: { shouldResume: boolean }): void {
+  endInterruption({ isPlaybackResumed }: { isPlaybackResumed: boolean }): void {
     const players = this.players.filter((player) => this.interruptedPlayers?.includes(player));
     this.interruptedPlayers = null;
-    if (shouldResume) players.forEach((player) => player.play());
+    if (isPlaybackResumed) players.forEach((player) => player.play());
   }
 
   pressLockScreenPause(): void {

@@ -8,7 +8,7 @@ export class FakeClock implements Clock {
   readonly subscribeToSeconds = this.secondEmitter.subscribe;
   /** Reports the elapsed milliseconds to the other fakes, also while JS timers are suspended. */
   readonly subscribeToAdvances = this.advanceEmitter.subscribe;
-  areTimersRunning = (): boolean => true;
+  hasRunningTimers = (): boolean => true;
 
   constructor(public nowMs: number) {}
 
@@ -20,6 +20,6 @@ export class FakeClock implements Clock {
     this.nowMs = timeMs;
     this.advanceEmitter.emit(Math.max(0, timeMs - previousMs));
     const hasSecondChanged = Math.floor(timeMs / SECOND_MS) !== Math.floor(previousMs / SECOND_MS);
-    if (hasSecondChanged && this.areTimersRunning()) this.secondEmitter.emit();
+    if (hasSecondChanged && this.hasRunningTimers()) this.secondEmitter.emit();
   }
 }

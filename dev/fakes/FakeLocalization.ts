@@ -3,12 +3,12 @@ import type { LocalePreferences, Localization } from 'app/services/localization'
 /** The zone is the host's, so that it agrees with Date. */
 export class FakeLocalization implements Localization {
   languageTags = ['en-GB'];
-  uses24HourClock = true;
+  is24HourClock = true;
   firstWeekday = 1;
 
   getPreferences(): LocalePreferences {
-    const { languageTags, uses24HourClock, firstWeekday } = this;
+    const { languageTags, is24HourClock, firstWeekday } = this;
     const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-    return { languageTags, uses24HourClock, firstWeekday, timeZone };
+    return { languageTags, is24HourClock, firstWeekday, timeZone };
   }
 }

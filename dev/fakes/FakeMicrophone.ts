@@ -37,7 +37,7 @@ export class FakeMicrophone implements Microphone {
     return this.recording;
   }
 
-  deleteLeftoverRecordings(): void {
+  deleteStaleRecordings(): void {
     if (!this.recording) this.clipStorage.recordingFiles.clear();
   }
 
@@ -52,7 +52,7 @@ export class FakeMicrophone implements Microphone {
   }
 
   /** Plays steady noise 30 dB above the room tone, after any sound that is still playing. */
-  makeNoise(durationSec: number): void {
+  playNoise(durationSec: number): void {
     this.recording?.enqueueFrames(loopSampleFrames('noise', durationSec * SECOND_MS));
   }
 

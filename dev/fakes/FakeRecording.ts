@@ -48,7 +48,7 @@ export class FakeRecording implements Recording {
     return concatenateBytes(this.file.frames.splice(0));
   }
 
-  async stop(): Promise<Uint8Array> {
+  async stopRecording(): Promise<Uint8Array> {
     const bytes = concatenateBytes([this.consumeBytes(), ...this.bufferedFrames.splice(0)]);
     this.state = 'stopped';
     this.clipStorage.recordingFiles.delete(this.file);

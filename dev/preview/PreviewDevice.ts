@@ -3,7 +3,7 @@ import { computeWarblerDueAt } from 'app/domain/nightTimeline';
 import { SECOND_MS } from 'app/domain/units';
 import type { Services } from 'app/services/services';
 import { getLaunchStore } from 'app/stores/launchStore';
-import type { NightState } from 'app/stores/nightStore';
+import type { NightStoreState } from 'app/stores/nightStore';
 import { FakeDevice } from 'dev/fakes/FakeDevice';
 import { getScenario } from 'dev/seeds/scenarios';
 import { seedScenario } from 'dev/seeds/seedScenario';
@@ -43,7 +43,7 @@ export class PreviewDevice extends FakeDevice {
     );
     if (!scenario) restoreDeviceState(this);
     if (language) this.localization.languageTags = [language];
-    if (clock) this.localization.uses24HourClock = clock === '24';
+    if (clock) this.localization.is24HourClock = clock === '24';
     if (os) this.system.platform = os === 'android' ? 'android' : 'ios';
     if (scenario) await this.loadScenario(scenario, now);
     this.isAppRunning = closed === undefined;
@@ -62,7 +62,7 @@ export class PreviewDevice extends FakeDevice {
   }
 
   /** Returns undefined until the app has launched. */
-  getNightState(): NightState | undefined {
+  getNightState(): NightStoreState | undefined {
     if (!this.isAppRunning) return undefined;
     return getLaunchStore(this.services).getState().runtime?.nightStore.getState();
   }
@@ -78,9 +78,9 @@ export class PreviewDevice extends FakeDevice {
     this.clock.nowMs = new Date(nowOverride ?? scenario.now ?? Date.now()).getTime();
     await flagStorage.writeFlags({ hasAskedCapture: scenario.settings !== undefined });
     const database = await openDatabase(sqlStorage);
-    await database.reset();
+    await database.resetTables();
     await seedScenario(scenario, database, this);
-    await database.close();
+    await database.closeConnection();
     if (scenario.isDatabaseUnreadable) {
       this.services.sqlStorage = {
         openConnection: () => Promise.reject(new Error('file is not a database')),

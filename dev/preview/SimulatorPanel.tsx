@@ -57,7 +57,7 @@ export function SimulatorPanel({ device, onReload }: PanelProps): ReactElement {
         />
         <CheckboxField
           label="24-hour clock"
-          value={device.localization.uses24HourClock}
+          value={device.localization.is24HourClock}
           onChange={(is24Hour) => onReload({ clock: is24Hour ? '24' : '12' })}
         />
       </section>

@@ -6,7 +6,7 @@ const STORAGE_KEY = 'asatori-preview-device';
 const PERSISTED_FIELDS = {
   alarmScheduler: ['permission', 'permissionResponse', 'records'],
   deviceStatus: ['mediaVolume', 'isSilentMode', 'battery'],
-  localization: ['languageTags', 'uses24HourClock'],
+  localization: ['languageTags', 'is24HourClock'],
   locationProvider: ['permission', 'permissionResponse'],
   microphone: ['permission', 'permissionResponse'],
   system: ['platform'],

@@ -33,15 +33,15 @@ const SETTINGS: Partial<Settings> = {
   tz: new Intl.DateTimeFormat().resolvedOptions().timeZone,
 };
 
-const IN_USE = { settings: SETTINGS, nightCount: 56 };
-const OPEN_NIGHT = { ...IN_USE, goodNightAt: EVENING };
+const WITH_HISTORY = { settings: SETTINGS, nightCount: 56 };
+const OPEN_NIGHT = { ...WITH_HISTORY, goodNightAt: EVENING };
 
 export const SCENARIOS = {
   fresh: {},
   firstEvening: { now: EVENING },
-  evening: { ...IN_USE, now: EVENING },
+  evening: { ...WITH_HISTORY, now: EVENING },
   day: {
-    ...IN_USE,
+    ...WITH_HISTORY,
     now: '2027-02-11T14:10',
     settings: { ...SETTINGS, knobLocked: true, backupDays: [] },
   },
@@ -50,15 +50,15 @@ export const SCENARIOS = {
   ringing: { ...OPEN_NIGHT, now: '2027-02-12T06:43' },
   warbler: { ...OPEN_NIGHT, now: '2027-02-12T06:50' },
   missedAlarm: { ...OPEN_NIGHT, now: MORNING },
-  morning: { ...IN_USE, now: MORNING },
+  morning: { ...WITH_HISTORY, now: MORNING },
   oneNight: { now: MORNING, settings: { wakeTime: '06:30' }, nightCount: 1 },
-  oneMonth: { ...IN_USE, now: MORNING, nightCount: 30, motionEventCount: 42 },
-  tenYears: { ...IN_USE, now: MORNING, nightCount: 3650, motionEventCount: 42 },
+  oneMonth: { ...WITH_HISTORY, now: MORNING, nightCount: 30, motionEventCount: 42 },
+  tenYears: { ...WITH_HISTORY, now: MORNING, nightCount: 3650, motionEventCount: 42 },
   polarNight: { now: '2027-12-21T21:30', settings: { ...SETTINGS, lat: 69.6492 }, nightCount: 5 },
-  travel: { ...IN_USE, now: EVENING, settings: { ...SETTINGS, tz: 'Antarctica/Troll' } },
+  travel: { ...WITH_HISTORY, now: EVENING, settings: { ...SETTINGS, tz: 'Antarctica/Troll' } },
   databaseError: { now: EVENING, isDatabaseUnreadable: true },
   warnings: {
-    ...IN_USE,
+    ...WITH_HISTORY,
     now: EVENING,
     configureDevice: ({ alarmScheduler, deviceStatus }) => {
       alarmScheduler.permission = 'blocked';
@@ -68,7 +68,7 @@ export const SCENARIOS = {
     },
   },
   weekdayAlarm: {
-    ...IN_USE,
+    ...WITH_HISTORY,
     now: '2027-02-12T06:30:10',
     configureDevice: ({ alarmScheduler, localization }) => {
       const { t } = createTranslator(resolveLocale(localization.languageTags).language);

@@ -142,7 +142,7 @@ export async function seedClips(options: SeedClipsOptions): Promise<void> {
         ),
       ),
     );
-  await database.write(['clips'], async (orm) => {
+  await database.runTransaction(['clips'], async (orm) => {
     for (let index = 0; index < rows.length; index += INSERT_BATCH_SIZE) {
       await orm.insert(clips).values(rows.slice(index, index + INSERT_BATCH_SIZE));
     }

@@ -73,7 +73,7 @@ export async function insertRows<Table extends SQLiteTable>(
   table: Table,
   rows: Table['$inferInsert'][],
 ): Promise<void> {
-  await database.write([], async (orm) => {
+  await database.runTransaction([], async (orm) => {
     for (let index = 0; index < rows.length; index += INSERT_BATCH_SIZE) {
       await orm
         .insert(table)

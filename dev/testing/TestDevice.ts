@@ -48,7 +48,7 @@ export class TestDevice extends FakeDevice {
   ) {
     super(platform, now);
     // In the background, Android suspends JS timers, and iOS suspends an app that plays nothing.
-    this.clock.areTimersRunning = () =>
+    this.clock.hasRunningTimers = () =>
       this.lifecycle.isForeground() ||
       (platform === 'ios' && this.audioOutput.listActivePlayers().length > 0);
   }
@@ -101,7 +101,7 @@ export class TestDevice extends FakeDevice {
 
   /** Returns the stored nights, oldest first. */
   listNights(): Promise<Night[]> {
-    return this.database.read((orm) => orm.select().from(nights).orderBy(nights.goodNightAt));
+    return this.database.runQuery((orm) => orm.select().from(nights).orderBy(nights.goodNightAt));
   }
 
   private handleProcessExit(): void {

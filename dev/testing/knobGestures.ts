@@ -15,7 +15,7 @@ function getKnobSize(): number {
 }
 
 /** Drags along a circle whose centre is the window's origin. touchPoint is within the view. */
-function dragAlongCircle(
+function dragHandleAlongCircle(
   testId: string,
   touchPoint: { x: number; y: number },
   arc: { radius: number; startTurns: number; sweepTurns: number },
@@ -37,7 +37,7 @@ function dragAlongCircle(
 /** A positive sweepTurns is clockwise. */
 export function dragKnob(sweepTurns: number): void {
   const radius = getKnobSize() / 2;
-  dragAlongCircle('knobDrag', { x: radius, y: 0 }, { radius, startTurns: 0, sweepTurns });
+  dragHandleAlongCircle('knobDrag', { x: radius, y: 0 }, { radius, startTurns: 0, sweepTurns });
 }
 
 export function dragMarker(startMinutes: number, sweepMinutes: number): void {
@@ -48,7 +48,7 @@ export function dragMarker(startMinutes: number, sweepMinutes: number): void {
     startTurns: startMinutes / MINUTES_PER_DAY,
     sweepTurns: sweepMinutes / MINUTES_PER_DAY,
   };
-  dragAlongCircle('markerDrag', { x: center, y: center }, arc);
+  dragHandleAlongCircle('markerDrag', { x: center, y: center }, arc);
 }
 
 export function tapKnob(): void {

@@ -45,7 +45,7 @@ test('the sleep sound plays at the night volume', async ({ page }) => {
   await expect.poll(() => getPlayingVolume(page, /midnight_forest/)).toBe(0.3);
 });
 
-test('the birds start at 1%', async ({ page }) => {
+test('the ramp starts at 1%', async ({ page }) => {
   await jumpToNextEvent(page);
 
   await expect

@@ -29,7 +29,7 @@ const FADE_CONFIG = { duration: 1500, reduceMotion: ReduceMotion.Never };
 export interface SceneProps {
   sky: SkyTheme;
   /** From 0, almost black with the sun below the ridges, to 1. */
-  daylight: number;
+  daylightFraction: number;
   hasWarbler: boolean;
 }
 
@@ -44,7 +44,7 @@ interface SunriseSceneProps extends SceneProps {
 /** Fills a parent that is as wide as the window with the sky, the sun and the plum branch. */
 export const SunriseScene = memo(function SunriseScene({
   sky,
-  daylight,
+  daylightFraction,
   hasWarbler,
   stageWidth,
   stageHeight,
@@ -53,7 +53,7 @@ export const SunriseScene = memo(function SunriseScene({
   const { width } = useWindowDimensions();
   const scale = Math.min(stageWidth / ARTWORK.width, stageHeight / ARTWORK.height, MAX_SCALE);
   const sunriseDistance = useReduceMotion() ? 0 : SUNRISE_DISTANCE * scale;
-  const darkness = useDerivedValue(() => withTiming((1 - daylight) ** 2, FADE_CONFIG));
+  const darkness = useDerivedValue(() => withTiming((1 - daylightFraction) ** 2, FADE_CONFIG));
   const sunStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: darkness.get() * sunriseDistance }],
   }));
@@ -62,7 +62,7 @@ export const SunriseScene = memo(function SunriseScene({
     opacity: withTiming(hasWarbler ? 1 : 0, FADE_CONFIG),
   }));
   const ridgesHeight = ARTWORK.ridgesHeight * scale;
-  // The canvas extends above the artwork by its own height, which leaves room for the halo.
+  // The canvas extends above the artwork by its own height, which leaves space for the halo.
   const canvasProps = {
     width,
     height: 2 * ARTWORK.height * scale,

@@ -15,7 +15,7 @@ interface HourLabelsProps {
 
 /** The hour figures of a 24-hour ring, as an SVG group around the origin. */
 export function HourLabels({ radius, color, fontSize = 12 }: HourLabelsProps): ReactElement {
-  const uses24HourClock = useLocale((state) => state.uses24HourClock);
+  const is24HourClock = useLocale((state) => state.is24HourClock);
   return (
     <G>
       {LABELLED_HOURS.map((hour) => {
@@ -29,7 +29,7 @@ export function HourLabels({ radius, color, fontSize = 12 }: HourLabelsProps): R
             fontSize={fontSize}
             textAnchor="middle"
           >
-            {String(uses24HourClock ? hour : hour % 12 || 12)}
+            {String(is24HourClock ? hour : hour % 12 || 12)}
           </SvgLabel>
         );
       })}

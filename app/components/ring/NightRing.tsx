@@ -6,7 +6,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import type { NightEntry } from 'app/domain/nightHistory';
 import {
   computeBedArc,
-  computeMarkerMinutes,
+  computeEventMinutes,
   computeNightArc,
   FULL_RING_ARC,
   type RingArc,
@@ -30,10 +30,10 @@ const MIN_BED_ARC_MINUTES = 43;
 const ABANDONED_OPACITY = 0.35;
 
 /** Maps minutes since midnight to radians, clockwise from the top. */
-const angleScale = scaleLinear([0, MINUTES_PER_DAY], [0, 2 * Math.PI]);
+const scaleAngle = scaleLinear([0, MINUTES_PER_DAY], [0, 2 * Math.PI]);
 
 function createBandPath({ startMinutes, endMinutes }: RingArc, band: typeof NIGHT_BAND): string {
-  const angles = { startAngle: angleScale(startMinutes), endAngle: angleScale(endMinutes) };
+  const angles = { startAngle: scaleAngle(startMinutes), endAngle: scaleAngle(endMinutes) };
   return arc().cornerRadius(band.cornerRadius)({ ...band, ...angles }) ?? '';
 }
 
@@ -58,10 +58,10 @@ interface NightRingProps {
 export function NightRing({ entry, clipTimesMs = [], size }: NightRingProps): ReactElement {
   const { night, motionTimesMs } = entry;
   const nightArc = computeNightArc(night);
-  const tickPaths = computeMarkerMinutes(night, motionTimesMs).map((minutes) =>
+  const tickPaths = computeEventMinutes(night, motionTimesMs).map((minutes) =>
     createTickPath(minutes / MINUTES_PER_DAY, TICK_BAND.innerRadius, TICK_BAND.outerRadius),
   );
-  const clipPoints = computeMarkerMinutes(night, clipTimesMs).map((minutes) =>
+  const clipPoints = computeEventMinutes(night, clipTimesMs).map((minutes) =>
     computePolarPoint(minutes / MINUTES_PER_DAY, CLIP_MARKER_DISTANCE),
   );
   return (

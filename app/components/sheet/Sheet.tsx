@@ -45,7 +45,7 @@ export function Sheet({ title, description, onClose, footer, children }: SheetPr
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const isReduceMotion = useReduceMotion();
+  const isMotionReduced = useReduceMotion();
   useSheetRegistration();
   useBackButton(onClose);
   const { height: footerHeight, handleLayout } = useLayoutSize();
@@ -82,7 +82,7 @@ export function Sheet({ title, description, onClose, footer, children }: SheetPr
               accessible={false}
               accessibilityLabel={null}
               accessibilityRole={null}
-              animateOnMount={!isReduceMotion}
+              animateOnMount={!isMotionReduced}
               enablePanDownToClose
               // A sideways drag belongs to a slider in the sheet.
               activeOffsetY={[-8, 8]}

@@ -48,13 +48,13 @@ function TimeForm({
 }: TimeFormProps): ReactElement {
   const { t } = useTranslation();
   const { getTimeParts } = useFormatters();
-  const uses24HourClock = useLocale((state) => state.uses24HourClock);
+  const is24HourClock = useLocale((state) => state.is24HourClock);
   const [text, setText] = useState(getTimeParts(initialMinutesOfDay).digits);
   const [period, setPeriod] = useState<DayPeriod>(
     initialMinutesOfDay < MINUTES_PER_DAY / 2 ? 'am' : 'pm',
   );
   const [errorMessage, setErrorMessage] = useState<string>();
-  const result = parseTimeInput(text, uses24HourClock ? null : period);
+  const result = parseTimeInput(text, is24HourClock ? null : period);
 
   // iOS ignores selectTextOnFocus when the focus comes from autoFocus.
   const inputRef = useRef<TextInput>(null);
@@ -88,7 +88,7 @@ function TimeForm({
         onSubmitEditing={handleSubmit}
         style={styles.input}
       />
-      {!uses24HourClock && (
+      {!is24HourClock && (
         <SegmentedControl
           label={t('timeEntry.period')}
           trackColor="background"

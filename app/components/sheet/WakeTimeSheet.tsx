@@ -18,7 +18,7 @@ interface WakeTimeSheetProps {
   onClose: () => void;
 }
 
-/** Takes a typed wake time, and confirms it with the time until the birds and the warbler's time. */
+/** Takes a typed wake time, and confirms it with the time until the ramp and the warbler's time. */
 export function WakeTimeSheet({
   wakeStyle,
   onSubmit,

@@ -42,19 +42,19 @@ export function SunPathChart({ now, coordinates }: SunPathChartProps): ReactElem
 
   const lowestDeg = Math.min(...altitudesDeg);
   const highestDeg = Math.max(...altitudesDeg);
-  const getX = scaleLinear([0, 1], [HALO_RADIUS, width - HALO_RADIUS]);
-  const getY = scaleLinear(
+  const scaleX = scaleLinear([0, 1], [HALO_RADIUS, width - HALO_RADIUS]);
+  const scaleY = scaleLinear(
     [Math.min(lowestDeg, HORIZON_ALTITUDE_DEG), Math.max(highestDeg, HORIZON_ALTITUDE_DEG)],
     [CHART_HEIGHT - HALO_RADIUS, HALO_RADIUS],
   );
-  const horizonY = getY(HORIZON_ALTITUDE_DEG);
+  const horizonY = scaleY(HORIZON_ALTITUDE_DEG);
   const points = altitudesDeg.map(
-    (altitudeDeg, index) => `${getX(index / SEGMENT_COUNT)} ${getY(altitudeDeg)}`,
+    (altitudeDeg, index) => `${scaleX(index / SEGMENT_COUNT)} ${scaleY(altitudeDeg)}`,
   );
   const curvePath = `M${points.join('L')}`;
   const sunCenter = {
-    cx: getX((now.getTime() - startMs) / (endMs - startMs)),
-    cy: getY(computeSunAltitudeDeg(now, coordinates)),
+    cx: scaleX((now.getTime() - startMs) / (endMs - startMs)),
+    cy: scaleY(computeSunAltitudeDeg(now, coordinates)),
   };
   const sunColor = sunCenter.cy < horizonY ? colors.sun : colors.secondaryText;
   const label = t('sunPath.chartLabel', {
@@ -81,7 +81,7 @@ export function SunPathChart({ now, coordinates }: SunPathChartProps): ReactElem
         />
         <G clipPath={`url(#${skyClipId})`}>
           <Path
-            d={`${curvePath}V${CHART_HEIGHT}H${getX(0)}Z`}
+            d={`${curvePath}V${CHART_HEIGHT}H${scaleX(0)}Z`}
             fill={colors.accent}
             opacity={0.14}
           />

@@ -28,7 +28,7 @@ const MINUTE_TICKS = [0, 5, 10, 15];
 const AXIS_DURATION_MS = RAMP_PROFILES.gentle.durationMs;
 const REDUCED_MOTION_STEP_SEC = 5;
 /** Each name sits on the side of its curve that the other curve leaves free. */
-const NAME_PLACEMENTS = {
+const LABEL_POSITIONS = {
   gentle: { progress: 0.7, offsetX: 8, offsetY: 16, textAnchor: 'start' },
   quicker: { progress: 0.8, offsetX: -10, offsetY: 0, textAnchor: 'end' },
 } as const;
@@ -105,7 +105,7 @@ function Curve({
   const points = SAMPLE_FRACTIONS.map((progress) => computePoint(wakeStyle, progress));
   const color = isSelected ? colors.accent : colors.secondaryText;
   const [endX, endY] = computePoint(wakeStyle, 1);
-  const { progress, offsetX, offsetY, textAnchor } = NAME_PLACEMENTS[wakeStyle];
+  const { progress, offsetX, offsetY, textAnchor } = LABEL_POSITIONS[wakeStyle];
   const [nameX, nameY] = computePoint(wakeStyle, progress);
   const areaPath = area().y0(GRAPH_HEIGHT - PLOT_INSETS.bottom)(points);
   return (
@@ -135,12 +135,12 @@ function Curve({
 }
 
 function PreviewMarker({ wakeStyle, computePoint }: CurveProps): ReactNode {
-  const isReduceMotion = useReduceMotion();
+  const isMotionReduced = useReduceMotion();
   const positionSec = usePlaybackStore((state) =>
     state.key === RAMP_PREVIEW_KEY ? state.positionSec : null,
   );
   if (positionSec === null) return null;
-  const shownSec = isReduceMotion
+  const shownSec = isMotionReduced
     ? positionSec - (positionSec % REDUCED_MOTION_STEP_SEC)
     : positionSec;
   const [x, y] = computePoint(wakeStyle, Math.min(1, shownSec / RAMP_PREVIEW_DURATION_SEC));

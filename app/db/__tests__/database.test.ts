@@ -32,7 +32,7 @@ test('a write that throws is rolled back', async () => {
   const database = await openDatabase(new SqlJsStorage());
   const night = createNight();
 
-  const write = database.write(['nights'], async (orm) => {
+  const write = database.runTransaction(['nights'], async (orm) => {
     await orm.insert(nights).values(night);
     throw new Error('Interrupted');
   });

@@ -10,7 +10,7 @@ const STREAM = concatenateBytes(FRAMES);
 const splitOffsetsArbitrary = fc.array(fc.nat(2 * STREAM.length), { maxLength: 60, size: 'max' });
 
 /** Feeds stream to a frame buffer in chunks, and returns its frames as hexadecimal text. */
-function readInChunks(stream, splitOffsets) {
+function readFramesInChunks(stream, splitOffsets) {
   const frameBuffer = createFrameBuffer();
   const offsets = [0, ...splitOffsets].sort((first, second) => first - second);
   offsets.forEach((offset, index) =>
@@ -45,7 +45,7 @@ test('recovers every frame from any chunks with garbage between the frames', () 
   const property = fc.property(garbageArbitrary, splitOffsetsArbitrary, (garbage, offsets) => {
     const stream = concatenateBytes(FRAMES.flatMap((frame, index) => [garbage[index], frame]));
 
-    expect(readInChunks(stream, offsets)).toEqual(FRAMES.map(formatHex));
+    expect(readFramesInChunks(stream, offsets)).toEqual(FRAMES.map(formatHex));
   });
 
   fc.assert(property, { seed: 1, numRuns: 200 });
@@ -57,7 +57,9 @@ test('resynchronizes within four frames of a truncated frame', () => {
     const stream = concatenateBytes([FRAMES[0].subarray(0, length), STREAM]);
     const expectedFrames = FRAMES.slice(4).map(formatHex);
 
-    expect(readInChunks(stream, offsets).slice(-expectedFrames.length)).toEqual(expectedFrames);
+    expect(readFramesInChunks(stream, offsets).slice(-expectedFrames.length)).toEqual(
+      expectedFrames,
+    );
   });
 
   fc.assert(property, { seed: 1 });

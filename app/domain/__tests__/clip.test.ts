@@ -13,7 +13,7 @@ test.each([
   expect(computeDaysUntilExpiry(new Date('2027-02-01T02:00Z'), new Date(now))).toBe(expectedDays);
 });
 
-test('a file path gives back its night and start time', () => {
+test('a file path parses to its night and start time', () => {
   const startedAt = new Date('2027-02-09T02:14:05.250Z');
 
   expect(parseClipFilePath(formatClipFilePath('night_1', startedAt))).toEqual({

@@ -12,16 +12,18 @@ function detectClips(segments, detector = createClipDetector(0)) {
     .map(({ startMs, endMs }) => [startMs / 1000, endMs / 1000]);
 }
 
-function createQuiet(durationSec) {
+function createQuietSegment(durationSec) {
   return [durationSec, ROOM_DB];
 }
 
-function createSound(durationSec, levelDb = LOUD_DB) {
+function createSoundSegment(durationSec, levelDb = LOUD_DB) {
   return [durationSec, levelDb];
 }
 
 test('a clip runs from 2 s before its trigger to 3 s after the sound', () => {
-  expect(detectClips([createQuiet(20), createSound(5), createQuiet(10)])).toEqual([[18.3, 28]]);
+  expect(
+    detectClips([createQuietSegment(20), createSoundSegment(5), createQuietSegment(10)]),
+  ).toEqual([[18.3, 28]]);
 });
 
 test.each([
@@ -29,71 +31,87 @@ test.each([
   [11.9, 5, 0],
   [30, 0.2, 0],
 ])('a sound %d dB above the baseline for %d s gives %d clips', (marginDb, durationSec, count) => {
-  const sound = createSound(durationSec, ROOM_DB + marginDb);
+  const sound = createSoundSegment(durationSec, ROOM_DB + marginDb);
 
-  expect(detectClips([createQuiet(20), sound, createQuiet(10)])).toHaveLength(count);
+  expect(detectClips([createQuietSegment(20), sound, createQuietSegment(10)])).toHaveLength(count);
 });
 
 test('syllables with gaps of 0.2 s trigger, with the pre-roll before the first one', () => {
   const syllables = Array(3)
-    .fill([createSound(0.1), createQuiet(0.2)])
+    .fill([createSoundSegment(0.1), createQuietSegment(0.2)])
     .flat();
 
-  expect(detectClips([createQuiet(20), ...syllables, createQuiet(10)])).toEqual([[18.3, 23.7]]);
+  expect(detectClips([createQuietSegment(20), ...syllables, createQuietSegment(10)])).toEqual([
+    [18.3, 23.7],
+  ]);
 });
 
 test('clicks at 2 Hz do not trigger', () => {
   const clicks = Array(100)
-    .fill([createSound(0.1), createQuiet(0.4)])
+    .fill([createSoundSegment(0.1), createQuietSegment(0.4)])
     .flat();
 
-  expect(detectClips([createQuiet(20), ...clicks, createQuiet(10)])).toEqual([]);
+  expect(detectClips([createQuietSegment(20), ...clicks, createQuietSegment(10)])).toEqual([]);
 });
 
 test('nothing triggers before the baseline has 10 s of samples', () => {
-  expect(detectClips([createQuiet(8), createSound(1.5), createQuiet(10)])).toEqual([]);
+  expect(
+    detectClips([createQuietSegment(8), createSoundSegment(1.5), createQuietSegment(10)]),
+  ).toEqual([]);
 });
 
 test('samples without a signal stay out of the baseline', () => {
-  expect(detectClips([createSound(60, null), createQuiet(30)])).toEqual([]);
+  expect(detectClips([createSoundSegment(60, null), createQuietSegment(30)])).toEqual([]);
 });
 
 test('a pause under 3 s does not end the clip', () => {
-  const sounds = [createSound(1), createQuiet(2.9), createSound(1)];
+  const sounds = [createSoundSegment(1), createQuietSegment(2.9), createSoundSegment(1)];
 
-  expect(detectClips([createQuiet(20), ...sounds, createQuiet(10)])).toEqual([[18.3, 27.9]]);
+  expect(detectClips([createQuietSegment(20), ...sounds, createQuietSegment(10)])).toEqual([
+    [18.3, 27.9],
+  ]);
 });
 
 test.each([
   [9, 34],
   [8.9, 24],
 ])('a clip followed by a level %d dB above the baseline ends at %d s', (marginDb, endSec) => {
-  const sounds = [createSound(1), createSound(10, ROOM_DB + marginDb)];
+  const sounds = [createSoundSegment(1), createSoundSegment(10, ROOM_DB + marginDb)];
 
-  expect(detectClips([createQuiet(20), ...sounds, createQuiet(10)])).toEqual([[18.3, endSec]]);
+  expect(detectClips([createQuietSegment(20), ...sounds, createQuietSegment(10)])).toEqual([
+    [18.3, endSec],
+  ]);
 });
 
 test('the pre-roll does not overlap the previous clip', () => {
-  const sounds = [createSound(1), createQuiet(3.5), createSound(1)];
+  const sounds = [createSoundSegment(1), createQuietSegment(3.5), createSoundSegment(1)];
 
-  expect(detectClips([createQuiet(20), ...sounds, createQuiet(10)])).toEqual([
+  expect(detectClips([createQuietSegment(20), ...sounds, createQuietSegment(10)])).toEqual([
     [18.3, 24],
     [24, 28.5],
   ]);
 });
 
 test('the baseline is frozen during a clip', () => {
-  expect(detectClips([createQuiet(12), createSound(50), createQuiet(10)])).toEqual([[10.3, 65]]);
+  expect(
+    detectClips([createQuietSegment(12), createSoundSegment(50), createQuietSegment(10)]),
+  ).toEqual([[10.3, 65]]);
 });
 
 test('70 s of noise gives one 60 s clip', () => {
-  expect(detectClips([createQuiet(20), createSound(70), createQuiet(10)])).toEqual([[18.3, 78.3]]);
+  expect(
+    detectClips([createQuietSegment(20), createSoundSegment(70), createQuietSegment(10)]),
+  ).toEqual([[18.3, 78.3]]);
 });
 
 test('a lasting noise becomes the baseline within half of the 5-minute window', () => {
-  const sounds = [createSound(220, -40), createSound(1, -20), createSound(10, -40)];
+  const sounds = [
+    createSoundSegment(220, -40),
+    createSoundSegment(1, -20),
+    createSoundSegment(10, -40),
+  ];
 
-  expect(detectClips([createQuiet(600), ...sounds])).toEqual([
+  expect(detectClips([createQuietSegment(600), ...sounds])).toEqual([
     [598.3, 658.3],
     [818.3, 824],
   ]);
@@ -101,7 +119,7 @@ test('a lasting noise becomes the baseline within half of the 5-minute window', 
 
 test('clips stop when they total 90 minutes', () => {
   const segments = Array(95)
-    .fill([createQuiet(20), createSound(60)])
+    .fill([createQuietSegment(20), createSoundSegment(60)])
     .flat();
 
   expect(detectClips(segments)).toHaveLength(90);
@@ -110,6 +128,8 @@ test('clips stop when they total 90 minutes', () => {
 test('the last clip is shortened to meet the cap', () => {
   const detector = createClipDetector(89.5 * MINUTE_MS);
 
-  expect(detectClips([createQuiet(20), createSound(70)], detector)).toEqual([[18.3, 48.3]]);
+  expect(detectClips([createQuietSegment(20), createSoundSegment(70)], detector)).toEqual([
+    [18.3, 48.3],
+  ]);
   expect(detector.isCapReached()).toBe(true);
 });

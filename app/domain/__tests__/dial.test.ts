@@ -1,6 +1,6 @@
 import { computeKnobMinutes, computeMarkerMinutes, computeRotationTurns } from 'app/domain/dial';
 
-test('a rotation across the top of the dial takes the short way', () => {
+test('a rotation across the top of the dial is the shortest signed rotation', () => {
   expect(computeRotationTurns(0.95, 0.05)).toBeCloseTo(0.1);
 });
 

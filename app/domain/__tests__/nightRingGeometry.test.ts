@@ -1,4 +1,4 @@
-import { computeBedArc, computeMarkerMinutes, computeNightArc } from 'app/domain/nightRingGeometry';
+import { computeBedArc, computeEventMinutes, computeNightArc } from 'app/domain/nightRingGeometry';
 import { createNightFixture } from 'dev/seeds/nightFixture';
 
 const TROMSO = { lat: 69.6492, lon: 18.9553 };
@@ -74,23 +74,23 @@ describe('computeNightArc', () => {
   });
 });
 
-describe('computeMarkerMinutes', () => {
+describe('computeEventMinutes', () => {
   test('positions a marker at its clock time', () => {
-    expect(
-      computeMarkerMinutes(createTokyoNight(), [Date.parse('2027-02-09T02:00+09:00')]),
-    ).toEqual([expect.closeTo(1560)]);
+    expect(computeEventMinutes(createTokyoNight(), [Date.parse('2027-02-09T02:00+09:00')])).toEqual(
+      [expect.closeTo(1560)],
+    );
   });
 
   test('omits a marker after upAt', () => {
-    expect(
-      computeMarkerMinutes(createTokyoNight(), [Date.parse('2027-02-09T07:11+09:00')]),
-    ).toEqual([]);
+    expect(computeEventMinutes(createTokyoNight(), [Date.parse('2027-02-09T07:11+09:00')])).toEqual(
+      [],
+    );
   });
 
   test('keeps a marker at upAt on the bed arc when the clocks go back', () => {
     setTimeZone('America/New_York');
     const night = createNightFixture({ goodNightAt: '2027-11-06T23:00' });
 
-    expect(computeMarkerMinutes(night, [night.upAt.getTime()])).toEqual([1870]);
+    expect(computeEventMinutes(night, [night.upAt.getTime()])).toEqual([1870]);
   });
 });

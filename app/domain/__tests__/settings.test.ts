@@ -25,7 +25,7 @@ test.each([
   { sleepSound: 'ocean' },
   { sleepTimerMinutes: 45 },
   { lat: 91 },
-])('the invalid value %j falls back alone', (invalidValue) => {
+])('the invalid value %j resets only its own field', (invalidValue) => {
   expect(parseSettings({ style: 'quicker', ...invalidValue })).toEqual({
     ...DEFAULT_SETTINGS,
     style: 'quicker',

@@ -9,7 +9,7 @@ const EIGHT_HOUR_NIGHT = {
 };
 
 /** motionMinutes are minutes after goodNightAt. */
-function estimateNight(motionMinutes, overrides = {}) {
+function estimateNightSleep(motionMinutes, overrides = {}) {
   const night = { ...EIGHT_HOUR_NIGHT, ...overrides };
   return estimateSleepDuration(
     night,
@@ -25,34 +25,37 @@ function listMinutes(intervalMinutes, lastMinute) {
 }
 
 test('counts the whole night when there is no motion', () => {
-  expect(estimateNight([])).toEqual({ kind: 'sleep', durationMs: 480 * MINUTE_MS });
+  expect(estimateNightSleep([])).toEqual({ kind: 'sleep', durationMs: 480 * MINUTE_MS });
 });
 
 test('subtracts a restless start', () => {
-  expect(estimateNight([5, 24, 40])).toEqual({ kind: 'sleep', durationMs: 440 * MINUTE_MS });
+  expect(estimateNightSleep([5, 24, 40])).toEqual({ kind: 'sleep', durationMs: 440 * MINUTE_MS });
 });
 
 test('ignores motion after a window of exactly 20 minutes', () => {
-  expect(estimateNight([5, 25, 30, 200])).toEqual({ kind: 'sleep', durationMs: 475 * MINUTE_MS });
+  expect(estimateNightSleep([5, 25, 30, 200])).toEqual({
+    kind: 'sleep',
+    durationMs: 475 * MINUTE_MS,
+  });
 });
 
 test('gives no estimate without a motion-free window', () => {
-  expect(estimateNight(listMinutes(15, 465))).toEqual({ kind: 'unknown' });
+  expect(estimateNightSleep(listMinutes(15, 465))).toEqual({ kind: 'unknown' });
 });
 
 test('accepts a motion-free window that ends at upAt', () => {
-  expect(estimateNight(listMinutes(10, 460))).toEqual({
+  expect(estimateNightSleep(listMinutes(10, 460))).toEqual({
     kind: 'sleep',
     durationMs: 20 * MINUTE_MS,
   });
 });
 
 test('rejects a motion-free window that extends past upAt', () => {
-  expect(estimateNight([...listMinutes(10, 470), 500])).toEqual({ kind: 'unknown' });
+  expect(estimateNightSleep([...listMinutes(10, 470), 500])).toEqual({ kind: 'unknown' });
 });
 
 test('ignores motion before goodNightAt', () => {
-  expect(estimateNight([-30])).toEqual({ kind: 'sleep', durationMs: 480 * MINUTE_MS });
+  expect(estimateNightSleep([-30])).toEqual({ kind: 'sleep', durationMs: 480 * MINUTE_MS });
 });
 
 test.each([
@@ -60,7 +63,7 @@ test.each([
   [4 * 3600 - 1, 'timeInBed'],
   [4 * 3600, 'sleep'],
 ])('with %i s of 8 h sampled, returns %s', (motionSampledSec, expectedKind) => {
-  expect(estimateNight([], { motionSampledSec })).toEqual({
+  expect(estimateNightSleep([], { motionSampledSec })).toEqual({
     kind: expectedKind,
     durationMs: 480 * MINUTE_MS,
   });
@@ -69,11 +72,11 @@ test.each([
 test('returns the whole length of a nap', () => {
   const nap = { isNap: true, upAt: new Date('2027-02-08T23:12Z') };
 
-  expect(estimateNight([3], nap)).toEqual({ kind: 'nap', durationMs: 12 * MINUTE_MS });
+  expect(estimateNightSleep([3], nap)).toEqual({ kind: 'nap', durationMs: 12 * MINUTE_MS });
 });
 
 test('gives no estimate without upAt', () => {
-  expect(estimateNight([], { upAt: null })).toEqual({ kind: 'unknown' });
+  expect(estimateNightSleep([], { upAt: null })).toEqual({ kind: 'unknown' });
 });
 
 test('measures elapsed time across a daylight saving change', () => {
@@ -82,5 +85,5 @@ test('measures elapsed time across a daylight saving change', () => {
     upAt: new Date('2027-03-28T07:00+02:00'),
   };
 
-  expect(estimateNight([], night)).toEqual({ kind: 'sleep', durationMs: 420 * MINUTE_MS });
+  expect(estimateNightSleep([], night)).toEqual({ kind: 'sleep', durationMs: 420 * MINUTE_MS });
 });

@@ -5,7 +5,7 @@ import { createNightFixture } from 'dev/seeds/nightFixture';
 const TODAY = '2027-02-12';
 const [MONDAY, TUESDAY, WEDNESDAY] = [1, 2, 3];
 
-/** Without options, the birds begin at 07:00 and upAt is 07:10. */
+/** Without options, the ramp starts at 07:00 and upAt is 07:10. */
 function createNight(goodNightAt, options = {}) {
   return { ...createNightFixture({ goodNightAt, ...options }), motionTimesMs: [] };
 }
@@ -15,7 +15,7 @@ function createNightEndingAt(upTime) {
   return createNight(new Date(upAt.getTime() - 420 * MINUTE_MS), { upAt });
 }
 
-function computeMonth(nights) {
+function computeMonthStatistics(nights) {
   return computeWakeStatistics(nights, 'month', TODAY);
 }
 
@@ -24,7 +24,7 @@ describe('wake time by weekday', () => {
     [TUESDAY, ['2027-02-02T23:50', '2027-02-09T00:10'], 0],
     [WEDNESDAY, ['2027-02-03T11:40', '2027-02-10T12:20'], 720],
   ])('averages weekday %i on the circle', (weekday, upTimes, expectedMinutes) => {
-    const { weekdayWakeTimes } = computeMonth(upTimes.map(createNightEndingAt));
+    const { weekdayWakeTimes } = computeMonthStatistics(upTimes.map(createNightEndingAt));
 
     expect(weekdayWakeTimes[weekday]).toEqual({
       weekday,
@@ -34,13 +34,13 @@ describe('wake time by weekday', () => {
   });
 
   test('leaves a weekday without mornings empty', () => {
-    const { weekdayWakeTimes } = computeMonth([createNight('2027-02-08T23:00')]);
+    const { weekdayWakeTimes } = computeMonthStatistics([createNight('2027-02-08T23:00')]);
 
     expect(weekdayWakeTimes[MONDAY].minutesOfDay).toEqual([]);
   });
 
   test('returns the single times when they have no mean', () => {
-    const { weekdayWakeTimes } = computeMonth(
+    const { weekdayWakeTimes } = computeMonthStatistics(
       ['2027-02-02T18:00', '2027-02-09T06:00'].map(createNightEndingAt),
     );
 
@@ -55,7 +55,7 @@ describe('included mornings', () => {
       createNight('2027-02-10T23:00', { state: 'abandoned', upAt: null }),
     ];
 
-    expect(computeMonth(nights)).toMatchObject({
+    expect(computeMonthStatistics(nights)).toMatchObject({
       morningCount: 0,
       sleepTrend: null,
       wakeSoundAverages: [],
@@ -87,7 +87,7 @@ describe('included mornings', () => {
 
 describe('trends', () => {
   test('averages the signed difference from sunrise', () => {
-    const { sunriseTrend } = computeMonth([
+    const { sunriseTrend } = computeMonthStatistics([
       createNight('2027-02-10T23:00', { sunriseAt: new Date('2027-02-11T07:40') }),
       createNight('2027-02-11T23:00', { sunriseAt: new Date('2027-02-12T07:00') }),
     ]);
@@ -111,7 +111,7 @@ describe('trends', () => {
   });
 
   test('keeps time in bed separate from estimated sleep', () => {
-    const { sleepTrend, timeInBedTrend } = computeMonth([
+    const { sleepTrend, timeInBedTrend } = computeMonthStatistics([
       createNight('2027-02-10T23:00'),
       createNight('2027-02-11T21:00', { motionSampledSec: 0 }),
     ]);
@@ -121,7 +121,7 @@ describe('trends', () => {
   });
 
   test('pads a single morning to seven daily buckets', () => {
-    const { sleepTrend } = computeMonth([createNight('2027-02-10T23:00')]);
+    const { sleepTrend } = computeMonthStatistics([createNight('2027-02-10T23:00')]);
 
     expect(sleepTrend.buckets.map(({ average }) => average?.morningCount ?? 0)).toEqual([
       0, 0, 0, 0, 0, 1, 0,
@@ -143,7 +143,7 @@ describe('trends', () => {
 
 describe('wake sounds', () => {
   test('sorts the sounds by mean time to get up', () => {
-    const { wakeSoundAverages } = computeMonth([
+    const { wakeSoundAverages } = computeMonthStatistics([
       createNight('2027-02-08T23:00', { wakeSound: 'dawnChorus', minutesToUp: 9 }),
       createNight('2027-02-09T23:00', { wakeSound: 'quietGrove', minutesToUp: 4 }),
       createNight('2027-02-10T23:00', { wakeSound: 'quietGrove', minutesToUp: 12 }),
@@ -160,7 +160,7 @@ describe('wake sounds', () => {
     ['the ramp never started', { ringStartAt: null }],
     ['media volume was 0', { rampStartMediaVolume: 0 }],
   ])('excludes a morning on which %s', (_, options) => {
-    expect(computeMonth([createNight('2027-02-10T23:00', options)])).toMatchObject({
+    expect(computeMonthStatistics([createNight('2027-02-10T23:00', options)])).toMatchObject({
       morningCount: 1,
       wakeSoundAverages: [],
     });

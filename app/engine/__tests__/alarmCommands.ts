@@ -27,8 +27,8 @@ const USER_ACTIONS = {
   completeNight: ({ nightStore, services }, simulation) => {
     const { openNight, completeNight } = nightStore.getState();
     completeNight();
-    const dismissesToday = !openNight?.isNap && services.clock.getNow().getHours() >= 3;
-    return openNight && (dismissesToday ? [openNight.id, simulation.getToday()] : [openNight.id]);
+    const isTodayDismissed = !openNight?.isNap && services.clock.getNow().getHours() >= 3;
+    return openNight && (isTodayDismissed ? [openNight.id, simulation.getToday()] : [openNight.id]);
   },
   skipNextAlarm: ({ alarmStore }, { device }) => {
     const alarm = device.alarmScheduler
@@ -55,8 +55,8 @@ const DEVICE_EVENTS = {
   refuseScheduling: ({ device }, isRefused) =>
     (device.alarmScheduler.isSchedulingRefused = isRefused),
   startInterruption: ({ device }) => device.audioOutput.startInterruption(),
-  endInterruption: ({ device }, shouldResume) =>
-    device.audioOutput.endInterruption({ shouldResume }),
+  endInterruption: ({ device }, isPlaybackResumed) =>
+    device.audioOutput.endInterruption({ isPlaybackResumed }),
   advanceSeconds: ({ device }, seconds) =>
     device.advanceClockTo(new Date(device.clock.nowMs + seconds * SECOND_MS)),
   jumpMinutes: ({ device }, minutes) =>
@@ -71,33 +71,33 @@ const DEVICE_EVENTS = {
   },
 };
 
-function weighCommand(weight, name, argument = fc.constant(null)) {
+function createWeightedCommand(weight, name, argument = fc.constant(null)) {
   return { weight, arbitrary: fc.tuple(fc.constant(name), argument) };
 }
 
 export const commandArbitrary = fc.oneof(
-  weighCommand(6, 'startNight'),
-  weighCommand(2, 'startNight', fc.constantFrom(...NAP_MINUTES)),
-  weighCommand(3, 'snoozeAlarm'),
-  weighCommand(3, 'changeWakeTime', wakeTimes),
-  weighCommand(3, 'changeSettings', settingsChanges),
-  weighCommand(1, 'cancelNight'),
-  weighCommand(2, 'completeNight'),
-  weighCommand(2, 'skipNextAlarm'),
-  weighCommand(1, 'undoSkip'),
-  weighCommand(1, 'stopFiredAlarm'),
-  weighCommand(1, 'killApp'),
-  weighCommand(5, 'relaunchApp', fc.constant(Infinity)),
-  weighCommand(1, 'relaunchApp', fc.nat(40)),
-  weighCommand(3, 'armCrash', fc.nat(16)),
-  weighCommand(2, 'lockScreen'),
-  weighCommand(3, 'setMediaVolume', fc.constantFrom(0.8, 0.8, 0.1, 0, null)),
-  weighCommand(2, 'refuseScheduling', fc.constantFrom(false, false, true)),
-  weighCommand(1, 'startInterruption'),
-  weighCommand(2, 'endInterruption', fc.boolean()),
-  weighCommand(2, 'advanceSeconds', fc.integer({ min: 1, max: 70 })),
-  weighCommand(1, 'jumpMinutes', fc.integer({ min: 1, max: 800 })),
-  weighCommand(9, 'passNextEvent', fc.constantFrom(0, 5, 20, 20)),
+  createWeightedCommand(6, 'startNight'),
+  createWeightedCommand(2, 'startNight', fc.constantFrom(...NAP_MINUTES)),
+  createWeightedCommand(3, 'snoozeAlarm'),
+  createWeightedCommand(3, 'changeWakeTime', wakeTimes),
+  createWeightedCommand(3, 'changeSettings', settingsChanges),
+  createWeightedCommand(1, 'cancelNight'),
+  createWeightedCommand(2, 'completeNight'),
+  createWeightedCommand(2, 'skipNextAlarm'),
+  createWeightedCommand(1, 'undoSkip'),
+  createWeightedCommand(1, 'stopFiredAlarm'),
+  createWeightedCommand(1, 'killApp'),
+  createWeightedCommand(5, 'relaunchApp', fc.constant(Infinity)),
+  createWeightedCommand(1, 'relaunchApp', fc.nat(40)),
+  createWeightedCommand(3, 'armCrash', fc.nat(16)),
+  createWeightedCommand(2, 'lockScreen'),
+  createWeightedCommand(3, 'setMediaVolume', fc.constantFrom(0.8, 0.8, 0.1, 0, null)),
+  createWeightedCommand(2, 'refuseScheduling', fc.constantFrom(false, false, true)),
+  createWeightedCommand(1, 'startInterruption'),
+  createWeightedCommand(2, 'endInterruption', fc.boolean()),
+  createWeightedCommand(2, 'advanceSeconds', fc.integer({ min: 1, max: 70 })),
+  createWeightedCommand(1, 'jumpMinutes', fc.integer({ min: 1, max: 800 })),
+  createWeightedCommand(9, 'passNextEvent', fc.constantFrom(0, 5, 20, 20)),
 );
 
 export async function runCommand(simulation, [name, argument]) {

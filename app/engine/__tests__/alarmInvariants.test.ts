@@ -27,7 +27,7 @@ async function assertInvariant(platforms, checkInvariant) {
   });
   const commandLists = fc.array(commandArbitrary, { maxLength: 40, size: 'max' });
   const property = fc.asyncProperty(deviceOptions, commandLists, async (options, commands) => {
-    const simulation = await AlarmSimulation.start(options);
+    const simulation = await AlarmSimulation.startSimulation(options);
     for (const command of commands) {
       await runCommand(simulation, command);
       checkInvariant(simulation);

@@ -17,7 +17,7 @@ export class AlarmSimulation {
   /** The number of times that time has passed with the media volume at 0 or unreadable. */
   mutedStepCount = 0;
 
-  static async start(options) {
+  static async startSimulation(options) {
     const simulation = new AlarmSimulation(await createTestDevice(options));
     await simulation.launchApp();
     return simulation;
@@ -76,9 +76,9 @@ export class AlarmSimulation {
     audioOutput.createPlayer = (options) => {
       const initialMutedStepCount = this.mutedStepCount;
       const onStatus = (status) => {
-        const wasAudible =
+        const isAudible =
           this.mutedStepCount === initialMutedStepCount && deviceStatus.mediaVolume > 0;
-        if (status.hasJustFinished && wasAudible) this.lastAudibleWarblerAt = clock.getNow();
+        if (status.hasJustFinished && isAudible) this.lastAudibleWarblerAt = clock.getNow();
         options.onStatus(status);
       };
       return createPlayer({ ...options, onStatus });

@@ -37,9 +37,9 @@ export async function createCaptureHarness({ hasNightRow = true } = {}) {
     night,
     advanceSeconds,
     startRecorder,
-    stopRecorder: () => recorder.stop(),
+    stopRecorder: () => recorder.stopRecorder(),
     listClips: () =>
-      device.database.read((orm) => orm.select().from(clips).orderBy(clips.startedAt)),
+      device.database.runQuery((orm) => orm.select().from(clips).orderBy(clips.startedAt)),
 
     /** Starts the recorder and lets it measure the baseline for 20 s. */
     async startListening() {

@@ -115,7 +115,7 @@ test.each([
 });
 
 test('a power failure 20 s into a third clip leaves exactly the two finished clips', async () => {
-  device.microphone.makeNoise(40);
+  device.microphone.playNoise(40);
   await harness.advanceSeconds(20);
   device.clipStorage.writeFile(`${clips[1].filePath}.tmp`, Uint8Array.of(0xff));
   device.microphone.handleProcessExit();
@@ -128,14 +128,14 @@ test('a power failure 20 s into a third clip leaves exactly the two finished cli
 });
 
 test('recovery after a resumed recording has started keeps only that recording', async () => {
-  const [leftoverFile] = device.clipStorage.recordingFiles;
+  const [staleFile] = device.clipStorage.recordingFiles;
   device.microphone.handleProcessExit();
   await harness.startRecorder();
 
   await recoverClipsAtLaunch(harness.context);
 
   expect(device.clipStorage.recordingFiles.size).toBe(1);
-  expect(device.clipStorage.recordingFiles.has(leftoverFile)).toBe(false);
+  expect(device.clipStorage.recordingFiles.has(staleFile)).toBe(false);
 });
 
 test('recovery resets only pending transcripts', async () => {
@@ -148,7 +148,7 @@ test('recovery resets only pending transcripts', async () => {
   expect(states).toEqual(['none', 'noSpeech']);
 });
 
-test('deleteNightClips deletes the files of that night alone, with or without a row', async () => {
+test('deleteNightClips deletes only the files of that night, with or without a row', async () => {
   await recordNoteWithoutRow();
   device.clipStorage.writeFile('clips/other-night_1000.aac', Uint8Array.of(1));
 

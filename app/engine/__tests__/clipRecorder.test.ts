@@ -13,7 +13,7 @@ beforeEach(async () => {
 
 async function recordLongNoises(count) {
   for (let index = 0; index < count; index += 1) {
-    device.microphone.makeNoise(70);
+    device.microphone.playNoise(70);
     await harness.advanceSeconds(100);
   }
 }

@@ -95,7 +95,7 @@ describe('a start that settles after stop', () => {
     expect(device.audioOutput.mode).toBe('playback');
   });
 
-  test('leaves the audio mode of the next recorder alone', async () => {
+  test('does not change the audio mode of the next recorder', async () => {
     allowErrorLog();
     await harness.startRecorder();
 
@@ -107,8 +107,8 @@ describe('a start that settles after stop', () => {
 
 test('keeps the clip in progress and returns to playback when the stop hangs', async () => {
   await harness.startListening();
-  jest.spyOn(device.microphone.recording, 'stop').mockReturnValue(new Promise(() => {}));
-  device.microphone.makeNoise(30);
+  jest.spyOn(device.microphone.recording, 'stopRecording').mockReturnValue(new Promise(() => {}));
+  device.microphone.playNoise(30);
   await harness.advanceSeconds(10);
 
   harness.stopRecorder();

@@ -19,7 +19,9 @@ async function tiltPhoneAt(device, time, magnitudeG) {
 }
 
 function listEvents(device) {
-  return device.database.read((orm) => orm.select().from(motionEvents).orderBy(motionEvents.at));
+  return device.database.runQuery((orm) =>
+    orm.select().from(motionEvents).orderBy(motionEvents.at),
+  );
 }
 
 async function completeNightAt(device, runtime, time) {

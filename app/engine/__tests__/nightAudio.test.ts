@@ -79,7 +79,7 @@ describe('a call on a locked iPhone', () => {
     const device = await startCallAt('02:10');
     await device.advanceClockTo('2027-02-09T02:15');
 
-    device.audioOutput.endInterruption({ shouldResume: false });
+    device.audioOutput.endInterruption({ isPlaybackResumed: false });
     device.lifecycle.setForeground(true);
 
     expect(device.audioOutput.getVolume('midnightForest')).toBe(0.3);
@@ -88,7 +88,7 @@ describe('a call on a locked iPhone', () => {
   test('does not delay the ramp once playback has resumed', async () => {
     const device = await startCallAt('02:10');
     await device.advanceClockTo('2027-02-09T02:15');
-    device.audioOutput.endInterruption({ shouldResume: true });
+    device.audioOutput.endInterruption({ isPlaybackResumed: true });
 
     await device.advanceClockTo('2027-02-09T07:01');
 
@@ -105,11 +105,11 @@ describe('a call on a locked iPhone', () => {
     expect(device.alarmScheduler.getFiredTimes()).toEqual([new Date('2027-02-09T07:21')]);
   });
 
-  test('from 06:58 to 07:12 is followed by the birds at 0.286', async () => {
+  test('from 06:58 to 07:12 is followed by the wake sound at 0.286', async () => {
     const device = await startCallAt('06:58');
     await device.advanceClockTo('2027-02-09T07:12');
 
-    device.audioOutput.endInterruption({ shouldResume: true });
+    device.audioOutput.endInterruption({ isPlaybackResumed: true });
     await flushPromises();
 
     expect(device.audioOutput.getVolume('dawnChorus')).toBeCloseTo(0.286, 3);
@@ -118,7 +118,7 @@ describe('a call on a locked iPhone', () => {
   test('from 06:58 to 07:12 does not move the warbler', async () => {
     const device = await startCallAt('06:58');
     await device.advanceClockTo('2027-02-09T07:12');
-    device.audioOutput.endInterruption({ shouldResume: true });
+    device.audioOutput.endInterruption({ isPlaybackResumed: true });
 
     await device.advanceClockTo('2027-02-09T07:20:30');
 

@@ -2,7 +2,7 @@ import { allowErrorLog } from 'dev/testing/consoleLog';
 import { launchTestRuntime, startTestNight } from 'dev/testing/startTestNight';
 import { flushPromises } from 'dev/testing/TestDevice';
 
-async function relaunchAt(device, time) {
+async function relaunchAppAt(device, time) {
   device.killProcess();
   await device.advanceClockTo(time);
   return device.launchRuntime();
@@ -12,7 +12,7 @@ describe('a relaunch', () => {
   test('before the wake time resumes the sleep sound', async () => {
     const { device } = await startTestNight();
 
-    await relaunchAt(device, '2027-02-09T03:00');
+    await relaunchAppAt(device, '2027-02-09T03:00');
 
     expect(device.audioOutput.listAudibleSources()).toEqual(['midnightForest']);
   });
@@ -20,7 +20,7 @@ describe('a relaunch', () => {
   test('during the ramp joins it at the elapsed time', async () => {
     const { device } = await startTestNight();
 
-    await relaunchAt(device, '2027-02-09T07:10');
+    await relaunchAppAt(device, '2027-02-09T07:10');
 
     expect(device.audioOutput.getVolume('dawnChorus')).toBeCloseTo(0.185, 3);
   });
@@ -28,7 +28,7 @@ describe('a relaunch', () => {
   test('after the backup came due plays nothing', async () => {
     const { device } = await startTestNight();
 
-    await relaunchAt(device, '2027-02-09T07:21');
+    await relaunchAppAt(device, '2027-02-09T07:21');
 
     expect(device.audioOutput.players).toEqual([]);
   });
@@ -40,7 +40,7 @@ describe('a relaunch', () => {
     const { device } = await startTestNight({ now: '2027-02-09T06:58' });
     await device.advanceClockTo('2027-02-09T07:20:30');
 
-    const runtime = await relaunchAt(device, `2027-02-09T${time}`);
+    const runtime = await relaunchAppAt(device, `2027-02-09T${time}`);
 
     expect(runtime.nightStore.getState().isMissed).toBe(expectedIsMissed);
   });
@@ -48,7 +48,7 @@ describe('a relaunch', () => {
   test('12 hours after the wake time abandons the night', async () => {
     const { device } = await startTestNight();
 
-    await relaunchAt(device, '2027-02-09T19:00');
+    await relaunchAppAt(device, '2027-02-09T19:00');
 
     expect(await device.listNights()).toMatchObject([
       { state: 'abandoned', upAt: null, backupFired: true },
@@ -70,7 +70,7 @@ test.each([
   [
     'a timer tick',
     ({ clock }) => {
-      clock.areTimersRunning = () => true;
+      clock.hasRunningTimers = () => true;
       clock.setTime(clock.nowMs + 1000);
     },
   ],
@@ -80,7 +80,7 @@ test.each([
   device.lockScreen();
   device.audioOutput.startInterruption();
   await device.jumpClockTo('2027-02-09T07:40');
-  device.audioOutput.endInterruption({ shouldResume: false });
+  device.audioOutput.endInterruption({ isPlaybackResumed: false });
 
   resumeApp(device);
 
@@ -169,14 +169,14 @@ describe('when database writes do not succeed', () => {
   test('a relaunch keeps the backup of the unsaved night', async () => {
     const { device } = await startUnsavedNight('failing');
 
-    await relaunchAt(device, '2027-02-09T06:55');
+    await relaunchAppAt(device, '2027-02-09T06:55');
 
     expect(device.alarmScheduler.getPendingTimes()).toEqual([new Date('2027-02-09T07:21')]);
   });
 
   test('a new night replaces the backup of the unsaved night', async () => {
     const { device } = await startUnsavedNight('failing');
-    const runtime = await relaunchAt(device, '2027-02-09T06:55');
+    const runtime = await relaunchAppAt(device, '2027-02-09T06:55');
     runtime.settingsStore.getState().updateValues({ wakeTime: '08:00' });
 
     runtime.nightStore.getState().startNight(null);

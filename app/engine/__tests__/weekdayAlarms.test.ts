@@ -63,7 +63,7 @@ test('a cold start reschedules the alarms that a force stop has removed', async 
   expect(device.alarmScheduler.getPendingTimes()).toHaveLength(30);
 });
 
-test('a launch leaves a ringing alarm alone', async () => {
+test('a launch does not cancel a ringing alarm', async () => {
   const { device } = await launchTestRuntime({ settings });
   device.killProcess();
   await device.advanceClockTo('2027-02-09T07:01');
@@ -158,7 +158,7 @@ describe('completeNight', () => {
 });
 
 describe('a wake time that daylight saving repeats', () => {
-  async function ringInNewYork() {
+  async function ringAlarmInNewYork() {
     const night = await startTestNight({
       timeZone: 'America/New_York',
       now: '2027-11-06T23:00',
@@ -169,7 +169,7 @@ describe('a wake time that daylight saving repeats', () => {
   }
 
   test('starts the ramp at its first occurrence', async () => {
-    const { device } = await ringInNewYork();
+    const { device } = await ringAlarmInNewYork();
 
     expect(await device.listNights()).toMatchObject([
       { ringStartAt: new Date('2027-11-07T05:30Z') },
@@ -177,7 +177,7 @@ describe('a wake time that daylight saving repeats', () => {
   });
 
   test('rings nothing at its second occurrence', async () => {
-    const { device, runtime } = await ringInNewYork();
+    const { device, runtime } = await ringAlarmInNewYork();
     runtime.nightStore.getState().completeNight();
 
     await device.advanceClockTo('2027-11-07T08:00Z');

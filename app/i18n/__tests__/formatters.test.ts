@@ -3,9 +3,9 @@ import { HOUR_MS, MINUTE_MS } from 'app/domain/units';
 import { createFormatters } from 'app/i18n/formatters';
 import { createTranslator } from 'app/i18n/translator';
 
-function createLocaleFormatters(languageTag, uses24HourClock = true) {
+function createLocaleFormatters(languageTag, is24HourClock = true) {
   const locale = resolveLocale([languageTag]);
-  return createFormatters(locale, uses24HourClock, createTranslator(locale.language).t);
+  return createFormatters(locale, is24HourClock, createTranslator(locale.language).t);
 }
 
 test.each([
@@ -14,9 +14,9 @@ test.each([
   ['ja-JP', false, 5, '午前0:05'],
   ['ko-KR', false, 1110, '오후 6:30'],
 ])(
-  '%s with uses24HourClock %s formats minute %d as %s',
-  (languageTag, uses24HourClock, minutesOfDay, expectedText) => {
-    expect(createLocaleFormatters(languageTag, uses24HourClock).formatTimeOfDay(minutesOfDay)).toBe(
+  '%s with is24HourClock %s formats minute %d as %s',
+  (languageTag, is24HourClock, minutesOfDay, expectedText) => {
+    expect(createLocaleFormatters(languageTag, is24HourClock).formatTimeOfDay(minutesOfDay)).toBe(
       expectedText,
     );
   },

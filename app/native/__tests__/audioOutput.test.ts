@@ -200,7 +200,7 @@ describe('release', () => {
     expect(messages.at(-1)).toContain(`${failingMethod} failed`);
   });
 
-  test('leaves the lock screen alone when the player does not hold it', () => {
+  test('does not deactivate the lock screen when the player does not hold it', () => {
     const expoPlayer = mockExpoPlayer();
 
     createPlayer().release();

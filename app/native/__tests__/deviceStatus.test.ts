@@ -108,9 +108,9 @@ if (Platform.OS === 'android') {
     ['silent', true],
     ['vibrate', true],
     ['normal', false],
-  ])('reports ringer mode %s as silent mode %s', async (modeName, expectedSilentMode) => {
+  ])('reports ringer mode %s as silent mode %s', async (modeName, expectedIsSilentMode) => {
     getRingerMode.mockResolvedValue(RINGER_MODE[modeName]);
 
-    expect(await createDeviceStatus().getSilentMode()).toBe(expectedSilentMode);
+    expect(await createDeviceStatus().getSilentMode()).toBe(expectedIsSilentMode);
   });
 }

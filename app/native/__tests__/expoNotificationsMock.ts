@@ -1,4 +1,4 @@
-/** An in-memory expo-notifications. */
+// An in-memory expo-notifications.
 
 // The library cannot be imported without its native modules, so these repeat its enum values.
 const ENUMS = {

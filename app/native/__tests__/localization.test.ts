@@ -18,7 +18,7 @@ beforeEach(() => {
 test('returns the device preferences, with Monday numbered 1', () => {
   expect(createLocalization().getPreferences()).toEqual({
     languageTags: ['de-DE', 'zh-Hant-TW'],
-    uses24HourClock: true,
+    is24HourClock: true,
     firstWeekday: 1,
     timeZone: 'Europe/Berlin',
   });
@@ -28,7 +28,7 @@ test('defaults to a 12-hour clock and Sunday when the device reports neither', (
   getCalendars.mockReturnValue([{ ...CALENDAR, uses24hourClock: null, firstWeekday: null }]);
 
   expect(createLocalization().getPreferences()).toMatchObject({
-    uses24HourClock: false,
+    is24HourClock: false,
     firstWeekday: 0,
   });
 });

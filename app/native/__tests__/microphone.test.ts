@@ -122,7 +122,7 @@ test('overwrites the consumed bytes with zeros', async () => {
 test('stop returns the flushed bytes and deletes the file', async () => {
   const recording = await microphone.startRecording();
 
-  expect(await recording.stop()).toEqual(Uint8Array.of(9));
+  expect(await recording.stopRecording()).toEqual(Uint8Array.of(9));
   expect(fs.existsSync(recordingPath)).toBe(false);
 });
 
@@ -131,7 +131,7 @@ test('stop releases the recorder and deletes the file when the native stop rejec
   const recording = await microphone.startRecording();
   recorder.stop.mockRejectedValue(new Error('The current activity is no longer available'));
 
-  await recording.stop();
+  await recording.stopRecording();
 
   expect(recorder.release).toHaveBeenCalledTimes(1);
   expect(fs.existsSync(recordingPath)).toBe(false);
@@ -140,15 +140,15 @@ test('stop releases the recorder and deletes the file when the native stop rejec
 test('deletes the recording of an earlier process', () => {
   fs.writeFileSync(recordingPath, 'leftover');
 
-  microphone.deleteLeftoverRecordings();
+  microphone.deleteStaleRecordings();
 
   expect(fs.existsSync(recordingPath)).toBe(false);
 });
 
-test('does not take a recording that is starting for a leftover', async () => {
+test('does not delete the file of a recording that is starting', async () => {
   const recordingStarted = microphone.startRecording();
 
-  microphone.deleteLeftoverRecordings();
+  microphone.deleteStaleRecordings();
   await recordingStarted;
 
   expect(fs.existsSync(recordingPath)).toBe(true);

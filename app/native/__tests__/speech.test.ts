@@ -26,7 +26,7 @@ beforeEach(() => {
   });
 });
 
-function transcribeWithEvents(events) {
+function transcribeClipWithEvents(events) {
   recognizer.start.mockImplementation(() =>
     events.forEach(([eventName, event]) => listeners.get(eventName)?.(event)),
   );
@@ -45,7 +45,7 @@ function readLibrarySource(path) {
 }
 
 test('requests on-device recognition of the file, with an exact locale', async () => {
-  await transcribeWithEvents([['end']]);
+  await transcribeClipWithEvents([['end']]);
 
   expect(recognizer.start.mock.calls[0][0]).toMatchObject({
     lang: 'ja-JP',
@@ -55,7 +55,7 @@ test('requests on-device recognition of the file, with an exact locale', async (
 });
 
 test('joins the final results, also when an error follows them', async () => {
-  const result = await transcribeWithEvents([
+  const result = await transcribeClipWithEvents([
     createResultEvent('Buy', false),
     createResultEvent('Buy tea.'),
     createResultEvent(' Call Hana.'),
@@ -71,7 +71,9 @@ test.each([
   ['error', { error: 'no-speech' }],
   ['error', { error: 'speech-timeout' }],
 ])('reports noSpeech after %s %j', async (eventName, event) => {
-  expect(await transcribeWithEvents([[eventName, event], ['end']])).toEqual({ state: 'noSpeech' });
+  expect(await transcribeClipWithEvents([[eventName, event], ['end']])).toEqual({
+    state: 'noSpeech',
+  });
 });
 
 test.each([
@@ -80,13 +82,13 @@ test.each([
   ['language-not-supported', 'language'],
   ['busy', 'unknown'],
 ])('maps the error %s to the failure %s', async (error, failure) => {
-  const result = await transcribeWithEvents([['error', { error }], ['end']]);
+  const result = await transcribeClipWithEvents([['error', { error }], ['end']]);
 
   expect(result).toEqual({ state: 'failed', failure });
 });
 
 test('aborts and removes its listeners after 90 s without an end event', async () => {
-  const result = transcribeWithEvents([]);
+  const result = transcribeClipWithEvents([]);
 
   await jest.advanceTimersByTimeAsync(90_000);
 
@@ -101,7 +103,7 @@ test.each([
 ])('with %j it fails as %s and starts no recognizer', async (supportedLocales, failure) => {
   recognizer.getSupportedLocales.mockResolvedValue(supportedLocales);
 
-  expect(await transcribeWithEvents([])).toEqual({ state: 'failed', failure });
+  expect(await transcribeClipWithEvents([])).toEqual({ state: 'failed', failure });
   expect(recognizer.start).not.toHaveBeenCalled();
 });
 

@@ -11,7 +11,7 @@ import { useAlarmStore, useFormatters } from 'app/stores/hooks';
 import { useTaskRunner } from 'app/stores/useTaskRunner';
 import { skies } from 'app/theme/skies';
 
-/** Covers the app while a weekday or test alarm rings, and says why it rang. */
+/** Covers the app while a weekday, test or orphan alarm rings, and says why it rang. */
 export function BackupAlarmScreen({ alarm }: { alarm: Alarm }): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
@@ -25,7 +25,7 @@ export function BackupAlarmScreen({ alarm }: { alarm: Alarm }): ReactElement {
     <View style={StyleSheet.absoluteFill}>
       <SceneScreen
         sky={skies.dawn}
-        daylight={1}
+        daylightFraction={1}
         hasWarbler
         header={<SceneHeader title={title} caption={caption} />}
       >

@@ -23,7 +23,7 @@ import { sharedStyles } from 'app/theme/sharedStyles';
 
 /** Maps the window width to the diameter of the ring. */
 const getRingSize = scaleLinear([320, 390], [86, 114]).clamp(true);
-/** At font scale 1. With less room, the text wraps below the ring. */
+/** At font scale 1. With less space, the text wraps below the ring. */
 const MIN_TEXT_WIDTH = 136;
 
 interface CollectionCardProps {

@@ -21,7 +21,7 @@ import { SettingChips } from './SettingChips';
 import { SunTimes } from './SunTimes';
 import { WakeStyleSheet } from './WakeStyleSheet';
 
-/** The hours between which the sky is the day's when no location is set. */
+/** Without a location, the day sky is shown between these hours. */
 const DEFAULT_SUNRISE_HOUR = 6;
 const DEFAULT_SUNSET_HOUR = 18;
 

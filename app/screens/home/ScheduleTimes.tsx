@@ -13,7 +13,7 @@ import { useSettings } from 'app/stores/hooks';
 import { useNow } from 'app/stores/useNow';
 import { layout } from 'app/theme/layout';
 
-/** The times of the birds, the warbler and the backup, for a night or a nap that starts now. */
+/** The times of the ramp, the warbler and the backup, for a night or a nap that starts now. */
 export function ScheduleTimes({ napMinutes }: { napMinutes: NapMinutes | null }): ReactElement {
   const { t } = useTranslation();
   const settings = useSettings((values) => values);

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useIsShortWindow } from 'app/components/hooks/useIsShortWindow';
 import { Text } from 'app/components/Text';
 
-/** Small text over the sky. In a short window it is smaller, which leaves room for the dial. */
+/** Small text over the sky. In a short window it is smaller, which leaves space for the dial. */
 export function SkyCaption(props: ComponentProps<typeof Text>): ReactElement {
   return (
     <Text

@@ -5,7 +5,7 @@ import { computeNextWakeAt, parseWakeTime, serializeWakeTime } from 'app/domain/
 import { useSettings } from 'app/stores/hooks';
 import { useNow } from 'app/stores/useNow';
 
-/** The time under the user's finger, or null between drags. Only the texts that show it subscribe. */
+/** The dragged wake time, or null between drags. Only the texts that show it subscribe. */
 const useDraftStore = create<{ minutesOfDay: number | null }>(() => ({ minutesOfDay: null }));
 
 export function setDraftMinutes(minutesOfDay: number | null): void {

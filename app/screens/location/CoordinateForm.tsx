@@ -16,7 +16,7 @@ import type { CoordinateFormState } from './useCoordinateForm';
 /** The numeric keypads of iOS have no minus sign. Android's 'numeric' has one. */
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 const EXAMPLE_COORDINATES: Coordinates = { latitude: 35.66, longitude: 139.74 };
-/** At font scale 1. With less room, the fields are stacked. */
+/** At font scale 1. With less space, the fields are stacked. */
 const MIN_FIELD_WIDTH = 116;
 
 interface CoordinateFormProps {

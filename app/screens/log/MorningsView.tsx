@@ -31,11 +31,11 @@ export function MorningsView({ range, onRangeChange }: MorningsViewProps): React
 
   const { data: entries, isError } = entriesQuery;
   if (isError || !entries?.length) {
-    const refetch = (): Promise<unknown> =>
+    const refetchQueries = (): Promise<unknown> =>
       Promise.all([statisticsQuery.refetch(), entriesQuery.refetch()]);
     return (
       <ScrollView contentContainerStyle={styles.message}>
-        <QueryContent query={{ data: entries, isError, refetch }}>
+        <QueryContent query={{ data: entries, isError, refetch: refetchQueries }}>
           {() => (
             <EmptyState
               title={t('log.empty.title')}

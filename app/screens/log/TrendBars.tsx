@@ -22,7 +22,7 @@ export function computeExtentMs(buckets: TrendBucket[]): [number, number] {
   return [minimumMs, Math.max(0, minimumMs + MIN_EXTENT_MS, ...valuesMs)];
 }
 
-/** Returns the scale from valuesMs to y, with room for a minimal bar at either end. */
+/** Returns the scale from valuesMs to y, with space for a minimal bar at either end. */
 export function createValueScale(valuesMs: number[], height: number): ScaleLinear<number, number> {
   return scaleLinear(
     [Math.min(...valuesMs), Math.max(...valuesMs)],
@@ -47,24 +47,24 @@ export function TrendBars({
   selectedDate,
 }: TrendBarsProps): ReactElement {
   const { width, height, handleLayout } = useLayoutSize();
-  const xScale = scaleBand(
+  const scaleX = scaleBand(
     buckets.map(({ date }) => date),
     [0, width],
   ).paddingInner(0.32);
-  const yScale = createValueScale(ticksMs ?? computeExtentMs(buckets), height);
+  const scaleY = createValueScale(ticksMs ?? computeExtentMs(buckets), height);
 
   function renderBar({ date, average }: TrendBucket): ReactElement {
     const valueMs = average?.meanMs ?? 0;
-    const barHeight = Math.max(MIN_BAR_HEIGHT, Math.abs(yScale(valueMs) - yScale(0)));
+    const barHeight = Math.max(MIN_BAR_HEIGHT, Math.abs(scaleY(valueMs) - scaleY(0)));
     const color = valueMs < 0 ? 'secondary' : positiveColor;
     return (
       <Rect
         key={date}
-        x={xScale(date)}
-        y={valueMs < 0 ? yScale(0) : yScale(0) - barHeight}
-        width={xScale.bandwidth()}
+        x={scaleX(date)}
+        y={valueMs < 0 ? scaleY(0) : scaleY(0) - barHeight}
+        width={scaleX.bandwidth()}
         height={barHeight}
-        rx={Math.min(MAX_BAR_RADIUS, xScale.bandwidth() / 2, barHeight / 2)}
+        rx={Math.min(MAX_BAR_RADIUS, scaleX.bandwidth() / 2, barHeight / 2)}
         fill={average ? colors[color] : colors.surfaceSelected}
         opacity={selectedDate === undefined || date === selectedDate ? 1 : UNSELECTED_OPACITY}
       />
@@ -78,8 +78,8 @@ export function TrendBars({
           <Line
             key={tickMs}
             x2={width}
-            y1={yScale(tickMs)}
-            y2={yScale(tickMs)}
+            y1={scaleY(tickMs)}
+            y2={scaleY(tickMs)}
             stroke={colors.separator}
           />
         ))}

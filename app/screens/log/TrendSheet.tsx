@@ -49,10 +49,10 @@ export function TrendSheet({ chart, summary, onClose }: TrendSheetProps): ReactE
   const [selectedIndex, setSelectedIndex] = useState(readings.length - 1);
   const reading = readings[selectedIndex];
   const ticksMs = listTicksMs(buckets);
-  const yScale = createValueScale(ticksMs, PLOT_HEIGHT);
+  const scaleY = createValueScale(ticksMs, PLOT_HEIGHT);
   const ticks = ticksMs.map((tickMs) => ({
     label: tickMs === 0 ? baselineLabel : formatDuration(Math.abs(tickMs)),
-    y: yScale(tickMs),
+    y: scaleY(tickMs),
   }));
   const endBuckets = [...buckets.slice(0, 1), ...buckets.slice(-1)];
 

@@ -28,18 +28,18 @@ export function WeekdayChart({ wakeTimes }: { wakeTimes: WeekdayWakeTime[] }): R
   const { startMinutes, endMinutes, getPosition } = createTimeAxis(
     wakeTimes.flatMap(({ minutesOfDay }) => minutesOfDay),
   );
-  const xScale = scaleBand(weekdays, [0, width]);
-  const yScale = scaleLinear([startMinutes, endMinutes], [PLOT_BOTTOM, PLOT_TOP]);
+  const scaleX = scaleBand(weekdays, [0, width]);
+  const scaleY = scaleLinear([startMinutes, endMinutes], [PLOT_BOTTOM, PLOT_TOP]);
   const ticks = [startMinutes, (startMinutes + endMinutes) / 2, endMinutes].map((minutes) => ({
     label: formatTimeOfDay(wrapValue(minutes, MINUTES_PER_DAY)),
-    y: yScale(minutes),
+    y: scaleY(minutes),
   }));
   const points = wakeTimes.flatMap(({ weekday, minutesOfDay }) =>
     minutesOfDay.map((minutes) => ({
       key: `${weekday}-${minutes}`,
       label: getTimeParts(minutes).digits,
-      x: (xScale(weekday) ?? 0) + xScale.bandwidth() / 2,
-      y: yScale(getPosition(minutes)),
+      x: (scaleX(weekday) ?? 0) + scaleX.bandwidth() / 2,
+      y: scaleY(getPosition(minutes)),
       isMean: minutesOfDay.length === 1,
     })),
   );

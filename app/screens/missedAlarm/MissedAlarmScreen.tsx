@@ -32,7 +32,7 @@ export function MissedAlarmScreen(): ReactNode {
   );
   return (
     <>
-      <SceneScreen sky={skies.dawn} daylight={1} hasWarbler={false} header={header}>
+      <SceneScreen sky={skies.dawn} daylightFraction={1} hasWarbler={false} header={header}>
         <Text variant="title" align="center">
           {t('missedAlarm.question')}
         </Text>

@@ -8,7 +8,7 @@ import type { NightDetail } from 'app/domain/nightHistory';
 import { colors } from 'app/theme/colors';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
-/** Below this window width at a font scale of 1, the buttons have no room for their labels. */
+/** Below this window width at a font scale of 1, the buttons have no space for their labels. */
 const MIN_LABELLED_WIDTH = 300;
 
 interface NightStepperProps {

@@ -42,7 +42,7 @@ export function ClipCard({
   const time = useClipTime(entry);
   const { clip, hasFile } = entry;
   const isPending = transcribingClipId === clip.id;
-  const canTranscribe = hasFile && !isPending && clip.transcriptState !== 'done';
+  const isTranscribable = hasFile && !isPending && clip.transcriptState !== 'done';
   const isRetry = clip.transcriptState === 'failed' || clip.transcriptState === 'noSpeech';
 
   return (
@@ -61,14 +61,14 @@ export function ClipCard({
         }
       />
       <ClipTranscript clip={clip} isPending={isPending} />
-      <View style={[styles.footer, canTranscribe && styles.wrappingFooter]}>
+      <View style={[styles.footer, isTranscribable && styles.wrappingFooter]}>
         <Text variant="caption" color="textMuted" style={styles.details}>
           <Text variant="caption">{time}</Text>
           {` · ${formatSeconds(clip.durationSec)} · `}
           <ExpiryText clip={clip} now={now} />
         </Text>
         <View style={styles.actions}>
-          {canTranscribe && (
+          {isTranscribable && (
             <Touchable
               aria-label={t(isRetry ? 'clips.text.retryLabel' : 'clips.text.makeLabel', { time })}
               disabled={transcribingClipId !== null}

@@ -22,7 +22,7 @@ export function NightSoundsView(): ReactElement {
   // Placeholder data belongs to the previous filter, so it does not show that there are no clips.
   const isSearchable =
     isFiltered || clipsQuery.isPlaceholderData || Boolean(clipsQuery.data?.length);
-  const canEnable = !capture.isEnabled && !capture.needsPermission;
+  const isEnableOffered = !capture.isEnabled && !capture.isPermissionMissing;
   const enableAction = { label: t('capture.off.action'), onPress: capture.enableCapture };
 
   function renderEmptyState(): ReactElement | null {
@@ -38,7 +38,7 @@ export function NightSoundsView(): ReactElement {
       );
     }
     if (clipsQuery.isPlaceholderData) return null;
-    if (canEnable) {
+    if (isEnableOffered) {
       return (
         <EmptyState
           icon="mic"
@@ -54,12 +54,12 @@ export function NightSoundsView(): ReactElement {
   const header = (
     <>
       {isSearchable && <ClipSearchBar filter={filter} onChange={setFilter} />}
-      {capture.needsPermission && !isFiltered && (
+      {capture.isPermissionMissing && !isFiltered && (
         <RowCard>
           <MicrophonePermissionCallout capture={capture} />
         </RowCard>
       )}
-      {canEnable && isSearchable && !isFiltered && (
+      {isEnableOffered && isSearchable && !isFiltered && (
         <RowCard>
           <Callout
             icon="mic-off"

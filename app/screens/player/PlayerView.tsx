@@ -72,7 +72,7 @@ export function PlayerView({ soundId, initialVolume, onClose }: PlayerViewProps)
   return (
     <SceneScreen
       sky={skies.morning}
-      daylight={1}
+      daylightFraction={1}
       hasWarbler
       header={<TitleBar title={t('home.morningBirds')} leadingButton={closeButton} />}
     >

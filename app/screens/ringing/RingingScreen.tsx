@@ -42,7 +42,9 @@ export function RingingScreen(): ReactNode {
   return (
     <SceneScreen
       sky={skies.dawn}
-      daylight={isDone ? 1 : Math.round(progress * DAYLIGHT_STEP_COUNT) / DAYLIGHT_STEP_COUNT}
+      daylightFraction={
+        isDone ? 1 : Math.round(progress * DAYLIGHT_STEP_COUNT) / DAYLIGHT_STEP_COUNT
+      }
       hasWarbler={isDone || now >= computeWarblerDueAt(night)}
       header={
         <SceneHeader

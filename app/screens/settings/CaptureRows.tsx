@@ -11,8 +11,8 @@ import { useFormatters } from 'app/stores/hooks';
 import { useCaptureControl } from 'app/stores/useCaptureControl';
 import { colors } from 'app/theme/colors';
 
-const MEGABYTE = 1_000_000;
-const GIGABYTE = 1000 * MEGABYTE;
+const MEGABYTE_BYTES = 1_000_000;
+const GIGABYTE_BYTES = 1000 * MEGABYTE_BYTES;
 
 export function CaptureRows(): ReactElement {
   const { t } = useTranslation();
@@ -21,10 +21,10 @@ export function CaptureRows(): ReactElement {
   const { data: usedBytes } = useClipStorageBytes();
 
   function formatSize(byteCount: number): string {
-    const unitBytes = byteCount < GIGABYTE ? MEGABYTE : GIGABYTE;
+    const unitBytes = byteCount < GIGABYTE_BYTES ? MEGABYTE_BYTES : GIGABYTE_BYTES;
     // Rounding up keeps a single short clip from reading as 0 MB.
     const size = formatNumber(Math.ceil((10 * byteCount) / unitBytes) / 10);
-    return t(unitBytes === MEGABYTE ? 'capture.megabytes' : 'capture.gigabytes', { size });
+    return t(unitBytes === MEGABYTE_BYTES ? 'capture.megabytes' : 'capture.gigabytes', { size });
   }
 
   return (
@@ -51,7 +51,7 @@ export function CaptureRows(): ReactElement {
           {t('capture.description')}
         </Text>
       </View>
-      {capture.needsPermission && <MicrophonePermissionCallout capture={capture} />}
+      {capture.isPermissionMissing && <MicrophonePermissionCallout capture={capture} />}
       {usedBytes !== undefined && (
         <Row icon="hard-drive" label={t('capture.storage')} value={formatSize(usedBytes)} />
       )}

@@ -23,7 +23,7 @@ import { NightBookmarkCard } from './NightBookmarkCard';
 import { NightClipsCard } from './NightClipsCard';
 import { NightSummaryCard } from './NightSummaryCard';
 
-const RIDGES_HEIGHT = 120;
+const HEADER_RIDGES_HEIGHT = 120;
 /** How far the ridges continue behind the first card. */
 const RIDGE_OVERLAP = 76;
 
@@ -86,7 +86,11 @@ function SummaryHeader({ night }: { night: Night }): ReactElement {
   const date = getMorningDate(night);
   return (
     <View style={{ paddingTop: insets.top + 8, paddingBottom: isShort ? 104 : 124 }}>
-      <Landscape sky={skies.dawn} ridgesHeight={RIDGES_HEIGHT} bottomOffset={-RIDGE_OVERLAP} />
+      <Landscape
+        sky={skies.dawn}
+        ridgesHeight={HEADER_RIDGES_HEIGHT}
+        bottomOffset={-RIDGE_OVERLAP}
+      />
       <View style={styles.titles}>
         <Text role="heading" variant="heading" size={30}>
           {t(night.isNap ? 'summary.napTitle' : 'ringing.goodMorning')}

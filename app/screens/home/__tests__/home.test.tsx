@@ -8,7 +8,7 @@ const TOKYO = {
   settings: { lat: 35.6581, lon: 139.7414, tz: 'Asia/Tokyo' },
 };
 
-describe('the time until the birds', () => {
+describe('the time until the ramp', () => {
   test('is an hour shorter in the night when daylight saving starts', async () => {
     await renderApp({ timeZone: 'Europe/Berlin', now: '2027-03-27T23:00' });
 
@@ -30,12 +30,12 @@ test.each([
   [true, '00:05'],
   [false, '12:05 AM'],
 ])(
-  'with uses24HourClock %s, en-US shows the wake time 00:05 as %s',
-  async (uses24HourClock, expectedText) => {
+  'with is24HourClock %s, en-US shows the wake time 00:05 as %s',
+  async (is24HourClock, expectedText) => {
     await renderApp({
       settings: { wakeTime: '00:05' },
       prepareDevice: ({ localization }) =>
-        Object.assign(localization, { languageTags: ['en-US'], uses24HourClock }),
+        Object.assign(localization, { languageTags: ['en-US'], is24HourClock }),
     });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();

@@ -86,7 +86,7 @@ describe('the knob', () => {
     expect(await loadSettings(app.device.database)).toMatchObject({ wakeTime: '06:45' });
   });
 
-  test('names the fault of a typed time and keeps the text', async () => {
+  test('keeps an invalid typed time beside its error', async () => {
     const app = await renderApp();
     await app.runAction(tapKnob);
     await app.enterText('Time', '25:00');

@@ -36,21 +36,27 @@ export function Dial({ size, scrollGesture, onTypeTime }: DialProps): ReactEleme
   useEffect(() => wakeMinutes.set(parseWakeTime(wakeTime)), [wakeMinutes, wakeTime]);
   useEffect(() => () => setDraftMinutes(null), []);
 
-  const onStep = useCallback(
+  const handleStep = useCallback(
     (minutesOfDay: number) => {
       setDraftMinutes(minutesOfDay);
       playHaptic('selection');
     },
     [playHaptic],
   );
-  const onRelease = useCallback(
+  const handleRelease = useCallback(
     (minutesOfDay: number) => {
       updateSettings({ wakeTime: serializeWakeTime(minutesOfDay) });
       setDraftMinutes(null);
     },
     [updateSettings],
   );
-  const dragOptions = { wakeMinutes, isLocked: knobLocked, scrollGesture, onStep, onRelease };
+  const dragOptions = {
+    wakeMinutes,
+    isLocked: knobLocked,
+    scrollGesture,
+    onStep: handleStep,
+    onRelease: handleRelease,
+  };
 
   return (
     <View style={[sharedStyles.center, { width: size, height: size }]}>

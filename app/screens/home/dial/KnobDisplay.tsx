@@ -25,7 +25,7 @@ interface KnobDisplayProps {
 export function KnobDisplay({ scale, isLocked, hasUnlockHint }: KnobDisplayProps): ReactElement {
   const { t } = useTranslation();
   const { formatTimeUntil } = useFormatters();
-  const uses24HourClock = useLocale((state) => state.uses24HourClock);
+  const is24HourClock = useLocale((state) => state.is24HourClock);
   const { minutesOfDay, wakeAt, now } = useDisplayedWakeTime();
   const labelSize = Math.max(11, Math.round(13.5 * scale));
   return (
@@ -33,10 +33,7 @@ export function KnobDisplay({ scale, isLocked, hasUnlockHint }: KnobDisplayProps
       <Text size={labelSize} color={hasUnlockHint ? 'accent' : 'textOnSky'} {...FITTED_TEXT_PROPS}>
         {t(hasUnlockHint ? 'knob.holdToUnlock' : 'knob.birdsBegin')}
       </Text>
-      <ClockText
-        minutesOfDay={minutesOfDay}
-        size={Math.round((uses24HourClock ? 62 : 54) * scale)}
-      />
+      <ClockText minutesOfDay={minutesOfDay} size={Math.round((is24HourClock ? 62 : 54) * scale)} />
       <View style={styles.countdown}>
         {isLocked && (
           <View testID="knobLockIcon">

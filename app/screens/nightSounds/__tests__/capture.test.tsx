@@ -32,7 +32,7 @@ describe('the Morning summary', () => {
     const app = await startNight();
     await app.lockScreen();
 
-    app.device.microphone.makeNoise(70);
+    app.device.microphone.playNoise(70);
     await app.advanceClockTo('2027-02-08T23:02');
     await app.unlockScreen();
     await openSummary(app);

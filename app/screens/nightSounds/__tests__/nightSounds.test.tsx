@@ -23,7 +23,7 @@ async function openNightSounds() {
   await app.pressControl('radio', 'Night sounds');
 }
 
-async function relaunchAt(time) {
+async function relaunchAppAt(time) {
   app.killApp();
   await app.device.jumpClockTo(time);
   await app.mountApp();
@@ -56,20 +56,20 @@ test('lists the clips under their night, with length and expiry', () => {
 test('shows the same times in another zone', async () => {
   setTimeZone('America/Los_Angeles');
 
-  await relaunchAt('2027-02-10T08:00');
+  await relaunchAppAt('2027-02-10T08:00');
 
   expect(listClipTimes()).toEqual(['2:27', '4:00', '5:32']);
 });
 
 test('only the starred clip remains at a launch 15 days later', async () => {
-  await relaunchAt('2027-02-24T08:00');
+  await relaunchAppAt('2027-02-24T08:00');
 
   expect(listClipTimes()).toEqual(['2:27']);
   expect(app.device.clipStorage.listFiles()).toHaveLength(1);
 });
 
 test('removing the star of an expired clip asks before it deletes the clip', async () => {
-  await relaunchAt('2027-02-24T08:00');
+  await relaunchAppAt('2027-02-24T08:00');
 
   await app.pressControl('checkbox', 'Star the clip from 2:27');
   expect(app.device.clipStorage.listFiles()).toHaveLength(1);
@@ -167,7 +167,7 @@ describe('a pending transcription', () => {
   });
 
   test('can be requested again after a relaunch', async () => {
-    await relaunchAt('2027-02-09T08:05');
+    await relaunchAppAt('2027-02-09T08:05');
 
     expect(screen.getByRole('button', { name: MAKE_TEXT_LABEL })).toBeEnabled();
   });
@@ -196,7 +196,7 @@ test('a transcription without microphone permission starts no recognizer', async
 test('a clip without its file keeps its text and cannot be played', async () => {
   app.device.clipStorage.deleteFile(app.device.clipStorage.listFiles()[0]);
 
-  await relaunchAt('2027-02-09T08:05');
+  await relaunchAppAt('2027-02-09T08:05');
 
   expect(screen.getByText('The sound is no longer on this phone')).toBeOnTheScreen();
   expect(screen.getByText(/buy plum tea/)).toBeOnTheScreen();
