@@ -50,9 +50,13 @@ export class PreviewPage {
     return this.pressControl('tab', this.t(`tabs.${tab}`));
   }
 
-  async scrollBy(distance: number) {
+  jumpToNextEvent() {
+    return this.page.evaluate(() => window.previewDevice.jumpToNextEvent());
+  }
+
+  async scrollBy(distancePx: number) {
     const { width, height } = this.page.viewportSize();
     await this.page.mouse.move(width / 2, height * 0.6);
-    await this.page.mouse.wheel(0, distance);
+    await this.page.mouse.wheel(0, distancePx);
   }
 }

@@ -3,8 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 
 import * as moonPhaseName from 'app/domain/moonPhaseName';
 import fr from 'app/i18n/locales/fr.json';
+import { performAccessibilityAction } from 'dev/testing/accessibilityActions';
 import { allowErrorLog } from 'dev/testing/consoleLog';
-import { performAccessibilityAction } from 'dev/testing/knobGestures';
 import { renderApp, renderNight } from 'dev/testing/renderApp';
 
 describe('a database that does not open', () => {

@@ -65,9 +65,7 @@ describe('after a force-quit during the night', () => {
     await app.jumpClockTo('2027-02-09T12:00');
     await app.relaunchApp();
     await app.pressButton('I got up earlier');
-    await app.enterText('Time', '7:30');
-
-    await app.pressButton('Save');
+    await app.submitTime('7:30');
 
     expect(await app.device.listNights()).toMatchObject([
       { state: 'done', upAt: new Date('2027-02-09T07:30') },

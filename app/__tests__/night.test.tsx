@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { performAccessibilityAction } from 'dev/testing/accessibilityActions';
 import { allowErrorLog } from 'dev/testing/consoleLog';
-import { performAccessibilityAction } from 'dev/testing/knobGestures';
 import { renderApp, renderNight, renderRinging } from 'dev/testing/renderApp';
 
 describe('the ramp', () => {
@@ -175,9 +175,7 @@ describe('Night mode', () => {
   test('moves the ramp and the backup to a new wake time', async () => {
     const app = await renderNight();
     await app.pressButton(/Change the wake time/);
-    await app.enterText('Time', '6:15');
-
-    await app.pressButton('Save');
+    await app.submitTime('6:15');
 
     expect(await app.device.listNights()).toMatchObject([
       { state: 'sleeping', wakeAt: new Date('2027-02-09T06:15') },
@@ -192,9 +190,7 @@ describe('Night mode', () => {
     const app = await renderNight({ now: '2027-02-09T03:30', settings: { backupDays: [2] } });
     await app.pressButton('Start anyway');
     await app.pressButton(/Change the wake time/);
-    await app.enterText('Time', wakeTime);
-
-    await app.pressButton('Save');
+    await app.submitTime(wakeTime);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });

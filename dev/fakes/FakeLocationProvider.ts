@@ -2,6 +2,8 @@ import type { Coordinates } from 'app/astronomy/sunPosition';
 import type { PermissionState } from 'app/domain/permission';
 import type { LocationProvider } from 'app/services/locationProvider';
 
+import { resolvePermissionPrompt } from './permissionPrompt';
+
 const TOKYO: Coordinates = { latitude: 35.6581, longitude: 139.7414 };
 
 export class FakeLocationProvider implements LocationProvider {
@@ -14,9 +16,7 @@ export class FakeLocationProvider implements LocationProvider {
   waitForFix: () => Promise<void> = () => Promise.resolve();
 
   async requestPermission(): Promise<PermissionState> {
-    if (this.permission === 'undetermined' || this.permission === 'denied') {
-      this.permission = this.permissionResponse;
-    }
+    this.permission = resolvePermissionPrompt(this.permission, this.permissionResponse);
     return this.permission;
   }
 

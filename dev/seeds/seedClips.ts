@@ -14,6 +14,8 @@ import {
   type SampleId,
 } from 'dev/samples/audioSamples';
 
+import { insertRows } from './insertRows';
+
 interface SeedClipsOptions {
   database: Database;
   clipStorage: ClipStorage;
@@ -36,7 +38,6 @@ const TRAILING_QUIET_MS = 3000;
 const FIRST_CLIP_FRACTION = 0.432;
 const CLIP_SPACING_FRACTION = 0.193;
 const OLD_NIGHTS_PER_CLIP = 6;
-const INSERT_BATCH_SIZE = 500;
 
 /** The clips of the nights within the retention period, latest first. The list repeats. */
 const RECENT_TEMPLATES: ClipTemplate[][] = [
@@ -142,9 +143,5 @@ export async function seedClips(options: SeedClipsOptions): Promise<void> {
         ),
       ),
     );
-  await database.runTransaction(['clips'], async (orm) => {
-    for (let index = 0; index < rows.length; index += INSERT_BATCH_SIZE) {
-      await orm.insert(clips).values(rows.slice(index, index + INSERT_BATCH_SIZE));
-    }
-  });
+  await insertRows(database, clips, rows);
 }

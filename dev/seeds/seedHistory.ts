@@ -1,5 +1,4 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from 'app/db/database';
 import { bookmarks, motionEvents, nights } from 'app/db/schema';
@@ -11,10 +10,10 @@ import type { Settings } from 'app/domain/settings';
 import { MINUTE_MS } from 'app/domain/units';
 import type { ClipStorage } from 'app/services/clipStorage';
 
+import { insertRows } from './insertRows';
 import { createNightFixture } from './nightFixture';
 import { seedClips } from './seedClips';
 
-const INSERT_BATCH_SIZE = 500;
 const DEFAULT_MOTION_EVENT_COUNT = 19;
 
 interface HistoryOptions {
@@ -65,21 +64,6 @@ export function createSeedMotion(
     const nightFraction = 1 - 0.85 * (hashToInteger(seed + 31 * index, 1000) / 1000) ** 2;
     const offsetMinutes = index < eventCount / 4 ? 1 + 3 * index : nightFraction * durationMinutes;
     return { nightId: night.id, at: addMinutes(night.goodNightAt, offsetMinutes), magnitude: 0.12 };
-  });
-}
-
-export async function insertRows<Table extends SQLiteTable>(
-  database: Database,
-  table: Table,
-  rows: Table['$inferInsert'][],
-): Promise<void> {
-  await database.runTransaction([], async (orm) => {
-    for (let index = 0; index < rows.length; index += INSERT_BATCH_SIZE) {
-      await orm
-        .insert(table)
-        .values(rows.slice(index, index + INSERT_BATCH_SIZE))
-        .onConflictDoNothing();
-    }
   });
 }
 

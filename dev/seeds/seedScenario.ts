@@ -11,10 +11,11 @@ import type { Night } from 'app/domain/night';
 import { DEFAULT_SETTINGS } from 'app/domain/settings';
 import type { FakeDevice } from 'dev/fakes/FakeDevice';
 
+import { insertRows } from './insertRows';
 import { createNightFixture } from './nightFixture';
 import type { Scenario } from './scenarios';
 import { seedClips } from './seedClips';
-import { createSeedMotion, insertRows, seedHistory } from './seedHistory';
+import { createSeedMotion, seedHistory } from './seedHistory';
 
 /** A seeded weekday morning is over by this hour. */
 const SEEDED_UP_HOUR = 7;

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -57,11 +57,4 @@ export function tapKnob(): void {
 
 export function longPressKnob(): void {
   fireGestureHandler(getByGestureTestId('knobLongPress'));
-}
-
-/** Performs a screen reader's action on the adjustable control with this accessible name. */
-export function performAccessibilityAction(name: string, actionName: string): void {
-  fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
 }

@@ -87,6 +87,12 @@ class AppDriver {
     return this.runAction(() => fireEvent.changeText(input, text));
   }
 
+  /** Types text into the open time sheet and saves it. */
+  async submitTime(text: string): Promise<void> {
+    await this.enterText('Time', text);
+    await this.pressButton('Save');
+  }
+
   lockScreen(): Promise<void> {
     return this.runAction(() => this.device.lockScreen());
   }

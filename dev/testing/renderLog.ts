@@ -1,8 +1,9 @@
 import { nights } from 'app/db/schema';
+import { insertRows } from 'dev/seeds/insertRows';
 import { createNightFixture } from 'dev/seeds/nightFixture';
-import { insertRows, seedHistory } from 'dev/seeds/seedHistory';
 
 import { renderApp } from './renderApp';
+import { seedTestHistory } from './seedTestHistory';
 import type { TestDeviceOptions } from './TestDevice';
 
 const TODAY = '2027-02-12';
@@ -29,15 +30,7 @@ export async function renderLog(
 export async function renderSeededLog(nightCount: number): ReturnType<typeof renderApp> {
   const app = await renderApp({
     now: NOW,
-    prepareDevice: ({ database, clipStorage }) =>
-      seedHistory({
-        database,
-        clipStorage,
-        nightCount,
-        now: new Date(NOW),
-        lastWakeDate: TODAY,
-        settings: {},
-      }),
+    prepareDevice: (device) => seedTestHistory(device, TODAY, nightCount),
   });
   // The remaining statements are those that opening the Log runs.
   app.device.sqlStorage.statements = [];

@@ -26,10 +26,6 @@ function getPlayingVolume(page: Page, filePattern: RegExp) {
   );
 }
 
-function jumpToNextEvent(page: Page) {
-  return page.evaluate(() => window.previewDevice.jumpToNextEvent());
-}
-
 /** Starts the first night of a fresh install at 22:48, with the wake time two minutes ahead. */
 test.beforeEach(async ({ page }) => {
   await trackAudioElements(page);
@@ -46,7 +42,7 @@ test('the sleep sound plays at the night volume', async ({ page }) => {
 });
 
 test('the ramp starts at 1%', async ({ page }) => {
-  await jumpToNextEvent(page);
+  await new PreviewPage(page).jumpToNextEvent();
 
   await expect
     .poll(() => getPlayingVolume(page, /dawn_chorus|spring_forest|quiet_grove/))
@@ -54,10 +50,10 @@ test('the ramp starts at 1%', async ({ page }) => {
 });
 
 test('the warbler sounds and then cancels the backup', async ({ page }) => {
-  await jumpToNextEvent(page);
+  await new PreviewPage(page).jumpToNextEvent();
   await page.getByText('Good morning').waitFor();
 
-  await jumpToNextEvent(page);
+  await new PreviewPage(page).jumpToNextEvent();
 
   await expect.poll(() => getPlayingVolume(page, /bush_warbler/)).toBe(1);
   await expect
@@ -72,4 +68,15 @@ test('the night survives a reload', async ({ page }) => {
   await page.getByText('Backup alarm set for 23:11').click();
 
   await expect.poll(() => getPlayingVolume(page, /midnight_forest/)).toBe(0.3);
+});
+
+test('a pause during a pending play is not an error', async ({ page }) => {
+  const playResult = page.evaluate(() => {
+    const audio = new Audio(window.audioElements[0].src);
+    const pendingPlay = audio.play();
+    audio.pause();
+    return pendingPlay;
+  });
+
+  await expect(playResult).resolves.toBeUndefined();
 });

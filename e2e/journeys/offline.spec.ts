@@ -18,7 +18,7 @@ async function visitEveryScreen(preview: PreviewPage) {
   await preview.openScenario('weekdayAlarm');
   await preview.pressButtons('Stop alarm', 'Morning birds', 'Close', 'Nap', 'Start nap');
   await preview.page.getByText('You can lock your phone now').waitFor();
-  await preview.page.evaluate(() => window.previewDevice.jumpToNextEvent());
+  await preview.jumpToNextEvent();
   await preview.pressButtons('I’m up', 'Keep morning birds playing', 'Close', 'Done');
 
   await preview.openTab('log');

@@ -1,12 +1,12 @@
-import type { PreviewPage } from '../previewPage';
 import type { ScreenState } from './screenState';
+import type { PreviewPage } from '../previewPage';
 
-async function pressInLog(preview: PreviewPage, buttonName: string) {
+async function pressLogButton(preview: PreviewPage, buttonName: string) {
   await preview.openTab('log');
   await preview.pressButton(buttonName);
 }
 
-async function openLatestNight(preview: PreviewPage) {
+export async function openLatestNight(preview: PreviewPage) {
   await preview.openTab('log');
   await pressText(preview, preview.t('log.row.toGetUp'));
 }
@@ -28,7 +28,7 @@ async function openTaggedNight(preview: PreviewPage, tag: string) {
 }
 
 function openRangeSheet(preview: PreviewPage) {
-  return pressInLog(
+  return pressLogButton(
     preview,
     preview.t('log.range.button', { range: preview.t('log.range.month') }),
   );
@@ -46,17 +46,17 @@ export const LOG_SCREENS: ScreenState[] = [
   {
     name: 'log-weekday-values',
     scenario: 'morning',
-    reachState: (preview) => pressInLog(preview, preview.t('log.weekdays.title')),
+    reachState: (preview) => pressLogButton(preview, preview.t('log.weekdays.title')),
   },
   {
     name: 'log-sunrise-values',
     scenario: 'morning',
-    reachState: (preview) => pressInLog(preview, preview.t('log.sunrise.title')),
+    reachState: (preview) => pressLogButton(preview, preview.t('log.sunrise.title')),
   },
   {
     name: 'log-wake-sounds',
     scenario: 'morning',
-    reachState: (preview) => pressInLog(preview, preview.t('log.wakeSounds.title')),
+    reachState: (preview) => pressLogButton(preview, preview.t('log.wakeSounds.title')),
   },
   {
     name: 'log-sleep-year',
@@ -64,7 +64,7 @@ export const LOG_SCREENS: ScreenState[] = [
     reachState: async (preview) => {
       await openRangeSheet(preview);
       await preview.pressControl('radio', preview.t('log.range.year'));
-      await preview.pressButton(preview.t('nightFigures.sleepLabel.sleep'));
+      await preview.pressButtonsByKey('nightFigures.sleepLabel.sleep');
     },
   },
   { name: 'night-ring', scenario: 'morning', reachState: openLatestNight },
@@ -85,7 +85,7 @@ export const LOG_SCREENS: ScreenState[] = [
     scenario: 'morning',
     reachState: async (preview) => {
       await openLatestNight(preview);
-      await preview.pressButton(preview.t('nightRing.correctUpTime'));
+      await preview.pressButtonsByKey('nightRing.correctUpTime');
     },
   },
   {
@@ -93,7 +93,7 @@ export const LOG_SCREENS: ScreenState[] = [
     scenario: 'morning',
     reachState: async (preview) => {
       await openLatestNight(preview);
-      await preview.pressButton(preview.t('nightRing.delete.night.action'));
+      await preview.pressButtonsByKey('nightRing.delete.night.action');
     },
   },
 ];

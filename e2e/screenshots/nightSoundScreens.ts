@@ -1,5 +1,6 @@
-import type { PreviewPage } from '../previewPage';
+import { openLatestNight } from './logScreens';
 import type { ScreenState } from './screenState';
+import type { PreviewPage } from '../previewPage';
 
 async function openNightSounds(preview: PreviewPage) {
   await preview.openTab('log');
@@ -53,15 +54,14 @@ export const NIGHT_SOUND_SCREENS: ScreenState[] = [
   createListState('night-sounds-off', 'oneNight'),
   createListState('night-sounds-first-use', 'firstEvening'),
   createListState('night-sounds-empty', 'firstEvening', (preview) =>
-    preview.pressButton(preview.t('capture.off.action')),
+    preview.pressButtonsByKey('capture.off.action'),
   ),
   {
     name: 'night-clips',
     scenario: 'morning',
     reachState: async (preview) => {
-      await preview.openTab('log');
-      await preview.page.getByText(preview.t('log.row.toGetUp'), { exact: true }).first().click();
-      await preview.pressButton(preview.t('nightRing.legend.clips'));
+      await openLatestNight(preview);
+      await preview.pressButtonsByKey('nightRing.legend.clips');
     },
   },
   {

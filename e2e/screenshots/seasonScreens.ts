@@ -1,5 +1,5 @@
-import type { PreviewPage } from '../previewPage';
 import type { ScreenState } from './screenState';
+import type { PreviewPage } from '../previewPage';
 
 const openBookmarks = (preview: PreviewPage) => preview.openTab('bookmarks');
 
@@ -22,7 +22,7 @@ async function openLargeType(preview: PreviewPage) {
 
 async function openAboutSeasons(preview: PreviewPage) {
   await openBookmarks(preview);
-  await preview.pressButton(preview.t('aboutSeasons.title'));
+  await preview.pressButtonsByKey('aboutSeasons.title');
 }
 
 async function openLocation(preview: PreviewPage) {
@@ -35,19 +35,19 @@ async function requestLocation(preview: PreviewPage, providerState: object) {
   await preview.page.evaluate((state) => {
     Object.assign(window.previewDevice.locationProvider, state);
   }, providerState);
-  await preview.pressButton(preview.t('location.useDevice'));
+  await preview.pressButtonsByKey('location.useDevice');
 }
 
 async function submitInvalidCoordinates(preview: PreviewPage) {
   await openLocation(preview);
   await preview.getControl('textbox', preview.t('location.latitude.label')).fill('91');
   await preview.getControl('textbox', preview.t('location.longitude.label')).fill('139.7.4');
-  await preview.pressButton(preview.t('common.save'));
+  await preview.pressButtonsByKey('common.save');
 }
 
 async function openSunMethod(preview: PreviewPage) {
   await preview.openTab('settings');
-  await preview.pressButton(preview.t('settings.sunMethod'));
+  await preview.pressButtonsByKey('settings.sunMethod');
 }
 
 async function openHorizonDiagram(preview: PreviewPage) {

@@ -1,18 +1,20 @@
-import type { PreviewPage } from '../previewPage';
+import type { ParseKeys } from 'i18next';
+
 import type { ScreenState } from './screenState';
+import type { PreviewPage } from '../previewPage';
 
 /** Returns the steps that open Settings and press the buttons with these translation keys. */
-function openSettings(...keys) {
+function createSettingsSteps(...keys: ParseKeys[]) {
   return async (preview: PreviewPage) => {
     await preview.openTab('settings');
     await preview.pressButtonsByKey(...keys);
   };
 }
 
-function scrollSettings(distance: number) {
+function createScrollSteps(distancePx: number) {
   return async (preview: PreviewPage) => {
     await preview.openTab('settings');
-    await preview.scrollBy(distance);
+    await preview.scrollBy(distancePx);
   };
 }
 
@@ -29,25 +31,37 @@ async function causeRenderError(preview: PreviewPage) {
 }
 
 export const SETTINGS_SCREENS: ScreenState[] = [
-  { name: 'settings', scenario: 'morning', reachState: openSettings() },
-  { name: 'settings-middle', scenario: 'morning', reachState: scrollSettings(450) },
-  { name: 'settings-end', scenario: 'morning', reachState: scrollSettings(3000) },
-  { name: 'settings-wake-sound', scenario: 'morning', reachState: openSettings('wakeSound.title') },
+  { name: 'settings', scenario: 'morning', reachState: createSettingsSteps() },
+  { name: 'settings-middle', scenario: 'morning', reachState: createScrollSteps(450) },
+  { name: 'settings-end', scenario: 'morning', reachState: createScrollSteps(3000) },
+  {
+    name: 'settings-wake-sound',
+    scenario: 'morning',
+    reachState: createSettingsSteps('wakeSound.title'),
+  },
   {
     name: 'settings-delete-all',
     scenario: 'morning',
-    reachState: openSettings('settings.deleteAll.label'),
+    reachState: createSettingsSteps('settings.deleteAll.label'),
   },
-  { name: 'alarm-check', scenario: 'morning', reachState: openSettings('alarmCheck.title') },
+  { name: 'alarm-check', scenario: 'morning', reachState: createSettingsSteps('alarmCheck.title') },
   {
     name: 'alarm-check-problems',
     scenario: 'warnings',
-    reachState: openSettings('alarmCheck.title'),
+    reachState: createSettingsSteps('alarmCheck.title'),
   },
-  { name: 'usage-advice', scenario: 'morning', reachState: openSettings('usageAdvice.title') },
-  { name: 'waking-notes', scenario: 'morning', reachState: openSettings('wakingNotes.title') },
-  { name: 'privacy', scenario: 'morning', reachState: openSettings('privacy.title') },
-  { name: 'credits', scenario: 'morning', reachState: openSettings('credits.title') },
+  {
+    name: 'usage-advice',
+    scenario: 'morning',
+    reachState: createSettingsSteps('usageAdvice.title'),
+  },
+  {
+    name: 'waking-notes',
+    scenario: 'morning',
+    reachState: createSettingsSteps('wakingNotes.title'),
+  },
+  { name: 'privacy', scenario: 'morning', reachState: createSettingsSteps('privacy.title') },
+  { name: 'credits', scenario: 'morning', reachState: createSettingsSteps('credits.title') },
   { name: 'error-database', scenario: 'databaseError', hasErrorLog: true },
   { name: 'error-render', scenario: 'morning', hasErrorLog: true, reachState: causeRenderError },
 ];

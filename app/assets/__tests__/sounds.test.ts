@@ -1,15 +1,11 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { WaveFile } from 'wavefile';
+import { readWav } from 'dev/testing/readWav';
 
 const PCM_FORMAT_CODE = 1;
 
-function readWav(fileName) {
-  const wav = new WaveFile(readFileSync(path.join(__dirname, '../sounds', fileName)));
-  const samples = new Int16Array(new Uint8Array(wav.data.samples).buffer);
-  const { sampleRate } = wav.fmt;
-  return { format: wav.fmt, samples, sampleRate, durationSec: samples.length / sampleRate };
+function readBundledWav(fileName) {
+  return readWav(path.join(__dirname, '../sounds', fileName));
 }
 
 function computeRms(samples) {
@@ -33,11 +29,11 @@ function computeBlockLevelsDb(samples, blockLength) {
 }
 
 describe.each(['midnight_forest.wav', 'rainy_night.wav', 'bell_crickets.wav'])('%s', (fileName) => {
-  const { format, samples, sampleRate, durationSec } = readWav(fileName);
-  const beforeSeam = samples.slice(-2 * sampleRate);
-  const afterSeam = samples.slice(0, 2 * sampleRate);
+  const { format, samples, sampleRateHz, durationSec } = readBundledWav(fileName);
+  const beforeSeam = samples.slice(-2 * sampleRateHz);
+  const afterSeam = samples.slice(0, 2 * sampleRateHz);
   const acrossSeam = [...beforeSeam, ...afterSeam];
-  const blockLength = 0.005 * sampleRate;
+  const blockLength = 0.005 * sampleRateHz;
 
   test('is 16-bit mono PCM at 24 kHz', () => {
     expect(format).toMatchObject({
@@ -74,7 +70,7 @@ describe.each(['midnight_forest.wav', 'rainy_night.wav', 'bell_crickets.wav'])('
 });
 
 describe('backup_alarm_ios.wav', () => {
-  const { format, samples, sampleRate, durationSec } = readWav('backup_alarm_ios.wav');
+  const { format, samples, sampleRateHz, durationSec } = readBundledWav('backup_alarm_ios.wav');
 
   test('is 16-bit mono PCM', () => {
     expect(format).toMatchObject({
@@ -89,12 +85,12 @@ describe('backup_alarm_ios.wav', () => {
   });
 
   test('is above −20 dBFS in every second, the first included', () => {
-    expect(Math.min(...computeBlockLevelsDb(samples, sampleRate))).toBeGreaterThan(-20);
+    expect(Math.min(...computeBlockLevelsDb(samples, sampleRateHz))).toBeGreaterThan(-20);
   });
 });
 
 describe('keep_alive.wav', () => {
-  const { samples } = readWav('keep_alive.wav');
+  const { samples } = readBundledWav('keep_alive.wav');
 
   test('is below −80 dBFS', () => {
     expect(computeLevelDb(samples)).toBeLessThan(-80);

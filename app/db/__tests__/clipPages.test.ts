@@ -3,9 +3,8 @@ import { saveRecordedClip, updateClipTranscript } from 'app/db/clips';
 import { openDatabase } from 'app/db/database';
 import { saveNight } from 'app/db/nights';
 import { createClip } from 'app/domain/clip';
-import { createNight } from 'app/domain/nightTransitions';
-import { DEFAULT_SETTINGS } from 'app/domain/settings';
 import { MINUTE_MS } from 'app/domain/units';
+import { createNightFixture } from 'dev/seeds/nightFixture';
 import { SqlJsStorage } from 'dev/testing/SqlJsStorage';
 
 let database;
@@ -16,8 +15,8 @@ beforeEach(async () => {
 
 /** Stores a night with one clip for each transcript, a minute apart. */
 async function insertNight(date, transcripts) {
-  const night = createNight(date, DEFAULT_SETTINGS, null, new Date(`${date}T23:00`));
-  await saveNight(database, { ...night, state: 'done' });
+  const night = createNightFixture({ id: date, goodNightAt: `${date}T23:00` });
+  await saveNight(database, night);
   for (const [index, transcript] of transcripts.entries()) {
     const id = `${date}/${index}`;
     const startedAt = new Date(night.goodNightAt.getTime() + index * MINUTE_MS);

@@ -5,9 +5,10 @@ import {
   listStatisticsNights,
   updateNightUpAt,
 } from 'app/db/nightHistory';
+import { findNight } from 'app/db/nights';
 import { nights } from 'app/db/schema';
+import { insertRows } from 'dev/seeds/insertRows';
 import { createNightFixture } from 'dev/seeds/nightFixture';
-import { insertRows } from 'dev/seeds/seedHistory';
 import { createTestDevice } from 'dev/testing/TestDevice';
 
 /** Stores one night per element of optionsList, on consecutive evenings from 1 January 2027. */
@@ -74,6 +75,12 @@ test('does not set upAt of an open night', async () => {
   const { database } = await storeNights([{ id: 'open', state: 'sleeping', upAt: null }]);
 
   await updateNightUpAt(database, 'open', new Date('2027-01-02T06:00'));
+
+  expect(await findNight(database, 'open')).toMatchObject({ state: 'sleeping', upAt: null });
+});
+
+test('returns no detail for an open night', async () => {
+  const { database } = await storeNights([{ id: 'open', state: 'sleeping', upAt: null }]);
 
   expect(await findNightDetail(database, 'open')).toBeNull();
 });

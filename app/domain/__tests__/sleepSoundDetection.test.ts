@@ -1,19 +1,16 @@
-import { readFileSync } from 'node:fs';
-
 import { createClipDetector } from 'app/domain/clipDetector';
 import { SLEEP_SOUND_IDS } from 'app/domain/sound';
 import { HOUR_MS } from 'app/domain/units';
 import { getSleepSoundPath } from 'dev/samples/sleepSoundPath';
+import { readWav } from 'dev/testing/readWav';
 
 const BLOCK_MS = 10;
 const TICK_MS = 100;
 
 /** Returns the mean and the peak power of each 10 ms of a bundled 16-bit PCM WAV file. */
 function measureBlocks(soundId) {
-  const wav = readFileSync(getSleepSoundPath(soundId));
-  const bytesPerSecond = wav.readUInt32LE(wav.indexOf('fmt ') + 16);
-  const samples = new Int16Array(new Uint8Array(wav.subarray(wav.indexOf('data') + 8)).buffer);
-  const blockLength = Math.round((bytesPerSecond / 2) * (BLOCK_MS / 1000));
+  const { samples, sampleRateHz } = readWav(getSleepSoundPath(soundId));
+  const blockLength = Math.round(sampleRateHz * (BLOCK_MS / 1000));
   return Array.from({ length: Math.floor(samples.length / blockLength) }, (_, index) => {
     let mean = 0;
     let peak = 0;

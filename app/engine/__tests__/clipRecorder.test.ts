@@ -23,11 +23,15 @@ test('records in the recording audio mode', () => {
   expect(device.audioOutput.mode).toBe('recording');
 });
 
-test('stop reports finished synchronously and returns to playback', async () => {
-  const stopped = harness.stopRecorder();
+test('stopRecorder reports finished synchronously', () => {
+  void harness.stopRecorder();
 
   expect(harness.night.captureState).toBe('finished');
-  await stopped;
+});
+
+test('stopRecorder returns from recording to playback', async () => {
+  await harness.stopRecorder();
+
   expect(device.audioOutput.mode).toBe('playback');
   expect(device.microphone.isRecording()).toBe(false);
 });
@@ -98,7 +102,7 @@ test.each([1.01, 0.99])('a note is whole after 10 min at a clock rate of %d', as
   expect(await harness.findNoteOffsetSec(clip)).toBeGreaterThan(0.5);
 });
 
-test('stop keeps the clip in progress, with the frames that were still buffered', async () => {
+test('stopRecorder keeps the clip in progress, with the frames that were still buffered', async () => {
   device.microphone.recording.writeBatchFrameCount = 125;
   device.microphone.speakSample('talkNote');
   await harness.advanceSeconds(5);

@@ -105,16 +105,22 @@ describe('a start that settles after stop', () => {
   });
 });
 
-test('keeps the clip in progress and returns to playback when the stop hangs', async () => {
-  await harness.startListening();
-  jest.spyOn(device.microphone.recording, 'stopRecording').mockReturnValue(new Promise(() => {}));
-  device.microphone.playNoise(30);
-  await harness.advanceSeconds(10);
+describe('when stopRecording hangs', () => {
+  beforeEach(async () => {
+    await harness.startListening();
+    jest.spyOn(device.microphone.recording, 'stopRecording').mockReturnValue(new Promise(() => {}));
+    device.microphone.playNoise(30);
+    await harness.advanceSeconds(10);
+    void harness.stopRecorder();
+  });
 
-  harness.stopRecorder();
+  test('the clip in progress is stored', async () => {
+    expect(await harness.listClips()).toHaveLength(1);
+  });
 
-  expect(await harness.listClips()).toHaveLength(1);
-  expect(device.audioOutput.mode).toBe('playback');
+  test('the audio mode returns to playback', () => {
+    expect(device.audioOutput.mode).toBe('playback');
+  });
 });
 
 test.each([
@@ -142,15 +148,21 @@ test('a recording that is still paused at stop counts as failed', async () => {
   expect(harness.night.captureState).toBe('failed');
 });
 
-test('a full disk ends capture and leaves no row without a file', async () => {
-  allowErrorLog();
-  await harness.startListening();
-  device.clipStorage.freeBytes = 0;
+describe('a full disk', () => {
+  beforeEach(async () => {
+    allowErrorLog();
+    await harness.startListening();
+    device.clipStorage.freeBytes = 0;
+    await harness.recordNote();
+  });
 
-  await harness.recordNote();
+  test('ends capture as lowStorage', () => {
+    expect(harness.night.captureState).toBe('lowStorage');
+  });
 
-  expect(harness.night.captureState).toBe('lowStorage');
-  expect(await harness.listClips()).toEqual([]);
+  test('leaves no row without a file', async () => {
+    expect(await harness.listClips()).toEqual([]);
+  });
 });
 
 test('writes the clip row once the Night row exists', async () => {

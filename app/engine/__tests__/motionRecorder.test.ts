@@ -1,11 +1,10 @@
 import { motionEvents } from 'app/db/schema';
-import { createTestDevice, flushPromises } from 'dev/testing/TestDevice';
+import { startTestNight } from 'dev/testing/startTestNight';
+import { flushPromises } from 'dev/testing/TestDevice';
 
 /** Starts a night at 23:00 and lets the first samples arrive. */
-async function startNight(options = {}) {
-  const device = await createTestDevice({ now: '2027-02-08T23:00', ...options });
-  const runtime = await device.launchRuntime();
-  runtime.nightStore.getState().startNight(null);
+async function startSampledNight(options = {}) {
+  const { device, runtime } = await startTestNight(options);
   await device.advanceClockTo('2027-02-08T23:00:10');
   return { device, runtime };
 }
@@ -33,7 +32,7 @@ async function completeNightAt(device, runtime, time) {
 }
 
 test('stores a change above 0.05 g with its time and magnitude', async () => {
-  const { device } = await startNight();
+  const { device } = await startSampledNight();
 
   await tiltPhoneAt(device, '23:00:30', 0.051);
 
@@ -43,7 +42,7 @@ test('stores a change above 0.05 g with its time and magnitude', async () => {
 });
 
 test('ignores a change of exactly 0.05 g', async () => {
-  const { device } = await startNight();
+  const { device } = await startSampledNight();
 
   await tiltPhoneAt(device, '23:00:30', 0.05);
 
@@ -51,7 +50,7 @@ test('ignores a change of exactly 0.05 g', async () => {
 });
 
 test('stores at most one event a minute', async () => {
-  const { device } = await startNight();
+  const { device } = await startSampledNight();
 
   for (const time of ['23:00:30', '23:01:00', '23:01:29', '23:01:30'])
     await tiltPhoneAt(device, time, 0.2);
@@ -63,7 +62,7 @@ test('stores at most one event a minute', async () => {
 });
 
 test('stores the sampled time when the night ends', async () => {
-  const { device, runtime } = await startNight();
+  const { device, runtime } = await startSampledNight();
 
   const night = await completeNightAt(device, runtime, '23:05');
 
@@ -71,7 +70,7 @@ test('stores the sampled time when the night ends', async () => {
 });
 
 test('does not count a period without samples as coverage', async () => {
-  const { device, runtime } = await startNight();
+  const { device, runtime } = await startSampledNight();
   await device.advanceClockTo('2027-02-08T23:01');
   device.accelerometer.isAvailable = false;
   await device.advanceClockTo('2027-02-08T23:04');
@@ -83,7 +82,7 @@ test('does not count a period without samples as coverage', async () => {
 });
 
 test('stores no coverage when the phone delivers no samples', async () => {
-  const { device, runtime } = await startNight({
+  const { device, runtime } = await startSampledNight({
     prepareDevice: ({ accelerometer }) => {
       accelerometer.isAvailable = false;
     },
@@ -95,7 +94,7 @@ test('stores no coverage when the phone delivers no samples', async () => {
 });
 
 test('keeps recording on a locked Android phone', async () => {
-  const { device } = await startNight({ platform: 'android' });
+  const { device } = await startSampledNight({ platform: 'android' });
   device.lockScreen();
 
   await tiltPhoneAt(device, '23:00:20', 0.2);
@@ -104,7 +103,7 @@ test('keeps recording on a locked Android phone', async () => {
 });
 
 test('continues from the stored coverage after a relaunch', async () => {
-  const { device } = await startNight();
+  const { device } = await startSampledNight();
   await tiltPhoneAt(device, '23:01', 0.2);
   device.killProcess();
   await device.advanceClockTo('2027-02-08T23:04');

@@ -18,10 +18,15 @@ test('is empty before the first clip', () => {
   expect(clipStorage.getUsedBytes()).toBe(0);
 });
 
-test('lists a written file by its relative path and counts its size', () => {
+test('lists a written file by its relative path', () => {
   clipStorage.writeFile(FILE_PATH, BYTES);
 
   expect(clipStorage.listFiles()).toEqual([FILE_PATH]);
+});
+
+test('counts the size of a written file', () => {
+  clipStorage.writeFile(FILE_PATH, BYTES);
+
   expect(clipStorage.getUsedBytes()).toBe(3);
 });
 

@@ -64,16 +64,24 @@ test('records metered mono ADTS to the cache directory', async () => {
   expect(recorder.record).toHaveBeenCalledTimes(1);
 });
 
-test('releases each recorder that fails to prepare, and tries 44.1 kHz on iOS', async () => {
-  allowErrorLog();
-  recorder.prepareToRecordAsync.mockRejectedValue(new Error('Failed to prepare recorder'));
-  const expectedRates = Platform.select({ ios: [16_000, 44_100], android: [16_000] });
+describe('when a recorder fails to prepare', () => {
+  const expectedRatesHz = Platform.select({ ios: [16_000, 44_100], android: [16_000] });
 
-  await expect(microphone.startRecording()).rejects.toThrow('Failed to prepare recorder');
+  beforeEach(async () => {
+    allowErrorLog();
+    recorder.prepareToRecordAsync.mockRejectedValue(new Error('Failed to prepare recorder'));
+    await expect(microphone.startRecording()).rejects.toThrow('Failed to prepare recorder');
+  });
 
-  const rates = AudioModule.AudioRecorder.mock.calls.map(([options]) => options.sampleRate);
-  expect(rates).toEqual(expectedRates);
-  expect(recorder.release).toHaveBeenCalledTimes(expectedRates.length);
+  test('only iOS tries again at 44.1 kHz', () => {
+    const ratesHz = AudioModule.AudioRecorder.mock.calls.map(([options]) => options.sampleRate);
+
+    expect(ratesHz).toEqual(expectedRatesHz);
+  });
+
+  test('each recorder is released', () => {
+    expect(recorder.release).toHaveBeenCalledTimes(expectedRatesHz.length);
+  });
 });
 
 test.each([
@@ -119,14 +127,21 @@ test('overwrites the consumed bytes with zeros', async () => {
   expect([...fs.readFileSync(recordingPath)]).toEqual([0, 0, 3]);
 });
 
-test('stop returns the flushed bytes and deletes the file', async () => {
+test('stopRecording returns the flushed bytes', async () => {
   const recording = await microphone.startRecording();
 
   expect(await recording.stopRecording()).toEqual(Uint8Array.of(9));
+});
+
+test('stopRecording deletes the file', async () => {
+  const recording = await microphone.startRecording();
+
+  await recording.stopRecording();
+
   expect(fs.existsSync(recordingPath)).toBe(false);
 });
 
-test('stop releases the recorder and deletes the file when the native stop rejects', async () => {
+test('stopRecording frees its resources when the native stop rejects', async () => {
   allowErrorLog();
   const recording = await microphone.startRecording();
   recorder.stop.mockRejectedValue(new Error('The current activity is no longer available'));

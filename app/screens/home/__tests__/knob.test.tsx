@@ -5,14 +5,9 @@ import * as sunPosition from 'app/astronomy/sunPosition';
 import { loadSettings } from 'app/db/settings';
 import * as sunSchedule from 'app/domain/sunSchedule';
 import { setDraftMinutes } from 'app/screens/home/wakeTimeDraft';
+import { performAccessibilityAction } from 'dev/testing/accessibilityActions';
 import { allowErrorLog } from 'dev/testing/consoleLog';
-import {
-  dragKnob,
-  dragMarker,
-  longPressKnob,
-  performAccessibilityAction,
-  tapKnob,
-} from 'dev/testing/knobGestures';
+import { dragKnob, dragMarker, longPressKnob, tapKnob } from 'dev/testing/knobGestures';
 import { renderApp } from 'dev/testing/renderApp';
 
 function getKnob() {
@@ -79,9 +74,7 @@ describe('the knob', () => {
   test('accepts a typed time', async () => {
     const app = await renderApp();
     await app.runAction(tapKnob);
-    await app.enterText('Time', ' ６４５ ');
-
-    await app.pressButton('Save');
+    await app.submitTime(' ６４５ ');
 
     expect(await loadSettings(app.device.database)).toMatchObject({ wakeTime: '06:45' });
   });
@@ -89,9 +82,7 @@ describe('the knob', () => {
   test('keeps an invalid typed time beside its error', async () => {
     const app = await renderApp();
     await app.runAction(tapKnob);
-    await app.enterText('Time', '25:00');
-
-    await app.pressButton('Save');
+    await app.submitTime('25:00');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Hours go up to 23 and minutes up to 59.');
     expect(screen.getByLabelText('Time')).toHaveDisplayValue('25:00');

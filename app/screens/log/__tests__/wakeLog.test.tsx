@@ -11,16 +11,29 @@ function getButton(name) {
   return screen.getByRole('button', { name });
 }
 
-test('a fresh install has no mornings, no clips and no bookmarks', async () => {
-  const app = await renderLog([]);
-  expect(screen.getByText('Your first morning will appear here.')).toBeOnTheScreen();
+describe('a fresh install', () => {
+  test('has no mornings', async () => {
+    await renderLog([]);
 
-  await app.pressControl('radio', 'Night sounds');
-  expect(getButton('Turn on night sounds')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^Play the clip/ })).toBeNull();
+    expect(screen.getByText('Your first morning will appear here.')).toBeOnTheScreen();
+  });
 
-  await app.openTab('Bookmarks');
-  expect(screen.getByLabelText(/0 of 72/)).toBeOnTheScreen();
+  test('has no clips', async () => {
+    const app = await renderLog([]);
+
+    await app.pressControl('radio', 'Night sounds');
+
+    expect(getButton('Turn on night sounds')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Play the clip/ })).toBeNull();
+  });
+
+  test('has no bookmarks', async () => {
+    const app = await renderLog([]);
+
+    await app.openTab('Bookmarks');
+
+    expect(screen.getByLabelText(/0 of 72/)).toBeOnTheScreen();
+  });
 });
 
 test('lists each kind of night with its figures and marks', async () => {
@@ -41,10 +54,10 @@ test('lists each kind of night with its figures and marks', async () => {
   const rows = screen.getAllByRole('button', { name: /^\w+,? \d+ February/ });
 
   expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
-    'Friday 12 February, Birds 7:00, Slept 8 h 13 min, 13 min to get up',
-    'Thursday 11 February, Nap, Birds 14:15, Rested 25 min, 10 min to get up',
-    'Wednesday 10 February, Up before the birds, Slept 7 h 30 min',
-    'Tuesday 9 February, Backup rang, The birds didn’t start, In bed 8 h 25 min',
+    'Friday 12 February, Birds 7:00, Slept 8\u00a0h 13\u00a0min, 13\u00a0min to get up',
+    'Thursday 11 February, Nap, Birds 14:15, Rested 25\u00a0min, 10\u00a0min to get up',
+    'Wednesday 10 February, Up before the birds, Slept 7\u00a0h 30\u00a0min',
+    'Tuesday 9 February, Backup rang, The birds didn’t start, In bed 8\u00a0h 25\u00a0min',
     'Monday 8 February, Not finished, To bed at 23:00',
   ]);
 });

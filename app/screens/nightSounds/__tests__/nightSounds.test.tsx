@@ -173,15 +173,23 @@ describe('a pending transcription', () => {
   });
 });
 
-test('a failed transcription names its cause and can be retried', async () => {
-  app.device.speech.failure = 'timeout';
-  await app.pressButton(MAKE_TEXT_LABEL);
-  expect(screen.getByText(/took too long/)).toBeOnTheScreen();
+describe('a failed transcription', () => {
+  beforeEach(async () => {
+    app.device.speech.failure = 'timeout';
+    await app.pressButton(MAKE_TEXT_LABEL);
+  });
 
-  app.device.speech.failure = null;
-  await app.pressButton('Try again to make text from the clip at 4:00');
+  test('names its cause', () => {
+    expect(screen.getByText(/took too long/)).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText(DREAM_TEXT)).toBeOnTheScreen();
+  test('can be retried', async () => {
+    app.device.speech.failure = null;
+
+    await app.pressButton('Try again to make text from the clip at 4:00');
+
+    expect(screen.getByText(DREAM_TEXT)).toBeOnTheScreen();
+  });
 });
 
 test('a transcription without microphone permission starts no recognizer', async () => {

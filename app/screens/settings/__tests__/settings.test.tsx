@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 
 import { loadSettings } from 'app/db/settings';
 import { DEFAULT_SETTINGS } from 'app/domain/settings';
-import { seedHistory } from 'dev/seeds/seedHistory';
 import { renderApp } from 'dev/testing/renderApp';
+import { seedTestHistory } from 'dev/testing/seedTestHistory';
 
 async function renderSettings(options) {
   const app = await renderApp(options);
@@ -145,15 +145,7 @@ describe('"Delete all data"', () => {
   async function openConfirmation() {
     const app = await renderApp({
       settings: { backupDays: [1, 2, 3, 4, 5], wakeTime: '08:00' },
-      prepareDevice: ({ database, clipStorage, clock }) =>
-        seedHistory({
-          database,
-          clipStorage,
-          now: clock.getNow(),
-          settings: {},
-          lastWakeDate: '2027-02-08',
-          nightCount: 3,
-        }),
+      prepareDevice: (device) => seedTestHistory(device, '2027-02-08', 3),
     });
     for (const tab of ['Log', 'Bookmarks', 'Settings']) await app.openTab(tab);
     await app.pressButton('Delete all data');
