@@ -80,13 +80,13 @@ export class AlarmController {
   dismissWeekdayAlarm(date: LocalDate): void {
     const { database, writer } = this.context;
     const dismissal = createDismissal(date);
-    void writer.runWrite(`dismissal ${date}`, () => saveDismissal(database, dismissal));
+    writer.startWrite(`dismissal ${date}`, () => saveDismissal(database, dismissal));
     this.replaceDismissals(date, [dismissal]);
   }
 
   restoreWeekdayAlarm(date: LocalDate): void {
     const { database, writer } = this.context;
-    void writer.runWrite(`dismissal ${date}`, () => deleteDismissal(database, date));
+    writer.startWrite(`dismissal ${date}`, () => deleteDismissal(database, date));
     this.replaceDismissals(date, []);
   }
 

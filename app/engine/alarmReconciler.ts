@@ -11,6 +11,7 @@ const logger = createLogger('alarmReconciler');
 
 /** A call that the OS never answers must not block the later ones. */
 const TASK_TIMEOUT_SEC = 15;
+const WRITE_TIMEOUT_SEC = 1;
 
 export interface ReconciliationResult {
   hasWeekdayAlarmFailure: boolean;
@@ -35,7 +36,7 @@ export interface AlarmReconciler {
 }
 
 export function createAlarmReconciler(
-  { services, t }: EngineContext,
+  { services, writer, t }: EngineContext,
   { getInputs, onBackupResult, onAlarmFired, onResult }: AlarmReconcilerOptions,
 ): AlarmReconciler {
   const { alarmScheduler, clock } = services;
@@ -90,6 +91,13 @@ export function createAlarmReconciler(
     return { alarms: [...firedAlarms, ...pendingAlarms], firedAlarms };
   }
 
+  /** Cancelling after the write means that a crash cannot leave an open row without its backup. */
+  function waitForWrites(): Promise<void> {
+    return rejectOnTimeout(clock, writer.waitForWrites(), WRITE_TIMEOUT_SEC).catch(
+      (error: unknown) => logger.logError('waitForWrites failed', error),
+    );
+  }
+
   async function reconcileAlarms(): Promise<void> {
     // The backup precedes the cancellation of what it replaces. Cancellations precede the weekday
     // alarms, which keeps iOS within its limit of 64 requests.
@@ -97,6 +105,7 @@ export function createAlarmReconciler(
     const { alarms, firedAlarms } = await listExistingAlarms();
     const { weekdayAlarms, obsoleteAlarms, orphanAlarm } = computeAlarmPlan(getInputs(), alarms);
     firedAlarms.filter((alarm) => !obsoleteAlarms.includes(alarm)).forEach(onAlarmFired);
+    if (obsoleteAlarms.length > 0) await waitForWrites();
     for (const alarm of obsoleteAlarms) await alarmScheduler.cancelAlarm(alarm.id);
     onResult({ orphanAlarm, hasWeekdayAlarmFailure: !(await ensureAlarms(weekdayAlarms)) });
   }

@@ -56,7 +56,7 @@ export function startClipRecorder(options: NightRecorderOptions): NightRecorder 
     const filePath = formatClipFilePath(night.id, values.startedAt);
     clipStorage.writeFile(filePath, bytes);
     const clip = createClip({ ...values, id: system.createUuid(), nightId: night.id, filePath });
-    void rowWriter.runWrite(filePath, () => saveRecordedClip(database, clip));
+    rowWriter.startWrite(filePath, () => saveRecordedClip(database, clip));
   }
 
   function writeIncompleteClips(extractor: ClipExtractor): void {

@@ -12,14 +12,12 @@ export function storeNight(
   night: Night,
   onStored: () => void,
 ): void {
-  void writer.runWrite(`night ${night.id}`, () => saveNight(database, night).then(onStored));
+  writer.startWrite(`night ${night.id}`, () => saveNight(database, night).then(onStored));
 }
 
 /** Call it after storeNight, since a bookmark refers to the night's row. */
 export function storeBookmark({ database, writer }: EngineContext, night: Night): void {
-  void writer.runWrite(`bookmark ${night.id}`, () =>
-    insertBookmark(database, createBookmark(night)),
-  );
+  writer.startWrite(`bookmark ${night.id}`, () => insertBookmark(database, createBookmark(night)));
 }
 
 export async function deleteNightWithoutClips(

@@ -8,8 +8,10 @@ type WriteOperation = () => Promise<void>;
 
 /** Persists state whose in-memory copy is already in effect, and keeps failed writes for a retry. */
 export interface RetryingWriter {
-  /** Never rejects. A later write with the same key supersedes a failed one. */
-  runWrite: (key: string, operation: WriteOperation) => Promise<void>;
+  /** A later write with the same key supersedes a failed one. */
+  startWrite: (key: string, operation: WriteOperation) => void;
+  /** Resolves once every write started so far has succeeded or failed. */
+  waitForWrites: () => Promise<void>;
   retryFailedWrites: () => void;
   discardFailedWrites: () => void;
   /** After each write, reports whether any write awaits a retry. */
@@ -20,6 +22,7 @@ export function createRetryingWriter(): RetryingWriter {
   const emitter = createEmitter<boolean>();
   const latestOperations = new Map<string, WriteOperation>();
   const failedKeys = new Set<string>();
+  let startedWrites = Promise.resolve();
 
   async function runWrite(key: string, operation: WriteOperation): Promise<void> {
     latestOperations.set(key, operation);
@@ -34,12 +37,18 @@ export function createRetryingWriter(): RetryingWriter {
     emitter.emit(failedKeys.size > 0);
   }
 
+  function startWrite(key: string, operation: WriteOperation): void {
+    const write = runWrite(key, operation);
+    startedWrites = startedWrites.then(() => write);
+  }
+
   return {
-    runWrite,
+    startWrite,
+    waitForWrites: () => startedWrites,
     subscribe: emitter.subscribe,
     retryFailedWrites: () => {
       for (const [key, operation] of latestOperations) {
-        if (failedKeys.has(key)) void runWrite(key, operation);
+        if (failedKeys.has(key)) startWrite(key, operation);
       }
     },
     discardFailedWrites: () => {

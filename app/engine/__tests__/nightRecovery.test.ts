@@ -147,11 +147,11 @@ describe('when database writes do not succeed', () => {
       expect(device.audioOutput.listAudibleSources()).toContain('bushWarbler');
     });
 
-    test('completeNight cancels the backup', async () => {
+    test('completeNight cancels the backup within 2 s', async () => {
       const { device, runtime } = await startUnsavedNight(writeMode);
 
       runtime.nightStore.getState().completeNight();
-      await flushPromises();
+      for (const second of ['01', '02']) await device.jumpClockTo(`2027-02-09T06:50:${second}`);
 
       expect(device.alarmScheduler.getPendingTimes()).toEqual([]);
     });
