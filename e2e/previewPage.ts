@@ -6,6 +6,9 @@ import { createTranslator, type Translate } from 'app/i18n/translator';
 
 type Role = Parameters<Page['getByRole']>[0];
 
+/** Seeding ten years takes about half a minute. */
+const SEED_TIMEOUT_MS = 110_000;
+
 /** Drives the preview without its panel. The fakes are window.previewDevice in page.evaluate. */
 export class PreviewPage {
   readonly t: Translate;
@@ -22,7 +25,7 @@ export class PreviewPage {
     // Without Metro's socket, saving a file cannot reload the page during a run.
     await this.page.routeWebSocket(/^ws:\/\/localhost:/, () => {});
     await this.page.goto(`/?${new URLSearchParams(query)}`);
-    await this.page.getByRole('button').first().waitFor();
+    await this.page.getByRole('button').first().waitFor({ timeout: SEED_TIMEOUT_MS });
   }
 
   /** Returns the first control whose accessible name contains name. */

@@ -31,12 +31,14 @@ export async function listClipPage(
   filter: ClipFilter,
   previousEntry: ClipEntry | null,
 ): Promise<ClipEntry[]> {
+  // CROSS JOIN fixes the outer table. Walking the nights index stops at the limit without a sort,
+  // but a search can match nothing, and there are fewer old clips than old nights.
+  const [outerTable, innerTable] = filter.query ? [clips, nights] : [nights, clips];
   return database.runQuery((orm) =>
     orm
       .select({ clip: clips, night: nights })
-      .from(nights)
-      // CROSS JOIN makes SQLite walk the nights index and stop at the limit, without a full sort.
-      .crossJoin(clips)
+      .from(outerTable)
+      .crossJoin(innerTable)
       .where(
         and(
           eq(clips.nightId, nights.id),
