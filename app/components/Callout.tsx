@@ -60,5 +60,11 @@ export function Callout({
 const styles = StyleSheet.create({
   callout: { flexDirection: 'row', gap: layout.gap, paddingVertical: 14 },
   texts: { minHeight: BADGE_SIZE, justifyContent: 'center', gap: 2 },
-  action: { ...sharedStyles.row, gap: 2, minHeight: layout.minTouchSize, marginBottom: -10 },
+  action: {
+    ...sharedStyles.row,
+    gap: 2,
+    minHeight: layout.minTouchSize,
+    paddingVertical: 10,
+    marginBottom: -10,
+  },
 });

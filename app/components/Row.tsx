@@ -44,19 +44,17 @@ export function Row({
     <>
       {icon ? <Icon name={icon} size={19} color={labelColor ?? 'textMuted'} /> : leading}
       <View style={styles.texts}>
-        <View style={styles.labelAndValue}>
-          <Text color={labelColor} style={sharedStyles.shrink}>
-            {label}
-          </Text>
-          {value !== undefined && (
-            <Text variant={valueVariant} color={valueColor} style={sharedStyles.shrink}>
-              {value}
+        <View style={styles.labels}>
+          <Text color={labelColor}>{label}</Text>
+          {description !== undefined && (
+            <Text variant="caption" color="textMuted">
+              {description}
             </Text>
           )}
         </View>
-        {description !== undefined && (
-          <Text variant="caption" color="textMuted">
-            {description}
+        {value !== undefined && (
+          <Text variant={valueVariant} color={valueColor} style={sharedStyles.shrink}>
+            {value}
           </Text>
         )}
       </View>
@@ -87,6 +85,6 @@ export function Row({
 
 const styles = StyleSheet.create({
   row: { ...sharedStyles.row, minHeight: 52, paddingVertical: 10 },
-  texts: { flex: 1, gap: 2 },
-  labelAndValue: { ...sharedStyles.splitRow, alignItems: 'center' },
+  texts: { ...sharedStyles.splitRow, flex: 1, alignItems: 'center' },
+  labels: { flexShrink: 1, gap: 2 },
 });

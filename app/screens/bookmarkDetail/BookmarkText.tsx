@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RowCard } from 'app/components/Card';
+import { useIsShortWindow } from 'app/components/hooks/useIsShortWindow';
 import { useMoonDescription } from 'app/components/moon/useMoonDescription';
 import { LargeTypeArea, useLargeType } from 'app/components/season/LargeType';
 import { Text } from 'app/components/Text';
@@ -15,6 +16,7 @@ import { sharedStyles } from 'app/theme/sharedStyles';
 import { textVariants } from 'app/theme/typography';
 
 const MEANING_SIZE = 24;
+const SMALL_MEANING_SIZE = 20;
 const BODY_SIZE = textVariants.body.fontSize;
 
 interface BookmarkTextProps {
@@ -32,6 +34,7 @@ function formatReading({ names, reading, romaji }: Season, language: Language): 
 
 export function BookmarkText({ season, bookmark, dateLabel }: BookmarkTextProps): ReactElement {
   const { t } = useTranslation();
+  const meaningSize = useIsShortWindow() ? SMALL_MEANING_SIZE : MEANING_SIZE;
   const { formatDate } = useFormatters();
   const language = useLocale((state) => state.language);
   const describeMoon = useMoonDescription();
@@ -44,7 +47,7 @@ export function BookmarkText({ season, bookmark, dateLabel }: BookmarkTextProps)
         <Text size={BODY_SIZE * textScale} color="textMuted" align="center">
           {formatReading(season, language)}
         </Text>
-        <Text role="heading" variant="heading" size={MEANING_SIZE * textScale} align="center">
+        <Text role="heading" variant="heading" size={meaningSize * textScale} align="center">
           {season.meaning[language]}
         </Text>
       </View>

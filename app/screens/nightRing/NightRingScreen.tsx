@@ -92,10 +92,16 @@ function NightHeading({ night }: { night: Night }): ReactElement {
   }
 
   const heading = formatHeading();
+  const { width } = useWindowDimensions();
   useAnnouncement(heading);
   return (
     <View>
-      <Text role="heading" variant="heading" size={22} align="center">
+      <Text
+        role="heading"
+        variant="heading"
+        size={Math.min(22, Math.floor(width / 17.5))}
+        align="center"
+      >
         {heading}
       </Text>
       {!isCurrentYear && (
