@@ -55,10 +55,10 @@ export async function createAppRuntime(
   const writer = createRetryingWriter();
 
   const settingsStore = createPersistedStore(settings, (values) => {
-    void writer.runWrite('settings', () => saveSettings(database, values));
+    writer.startWrite('settings', () => saveSettings(database, values));
   });
   const flagsStore = createPersistedStore(flags, (values) => {
-    void writer.runWrite('flags', () => services.flagStorage.writeFlags(values));
+    writer.startWrite('flags', () => services.flagStorage.writeFlags(values));
   });
   const getSettings = (): Settings => settingsStore.getState().values;
   const engine = await startEngine({ services, database, writer, t, getSettings });
