@@ -125,7 +125,12 @@ div:has(> input[role='switch']) > div:nth-child(2) {
   background-color: #f8f2ea !important;
 }
 
-/* A browser would scroll a sheet's container to a field that takes focus during the slide. */
-[role='dialog'] > div {
-  overflow: clip;
+/* Reanimated hides a view until its fade starts, and a hidden field cannot take focus. */
+[role='dialog'] input {
+  visibility: visible;
+}
+
+/* react-native-web ignores selectionColor. */
+::selection {
+  background: rgb(254 201 141 / 30%);
 }

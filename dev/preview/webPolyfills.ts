@@ -14,3 +14,8 @@ HTMLMediaElement.prototype.play = function () {
     if (error.name !== 'AbortError') throw error;
   });
 };
+
+// A browser would scroll a sheet's content to a field that takes focus while the sheet slides in.
+HTMLInputElement.prototype.focus = function focusWithoutScrolling(): void {
+  HTMLElement.prototype.focus.call(this, { preventScroll: true });
+};

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from 'app/components/Card';
+import { useIsShortWindow } from 'app/components/hooks/useIsShortWindow';
 import { Icon, type IconName } from 'app/components/Icon';
 import { Text } from 'app/components/Text';
 import { Touchable } from 'app/components/Touchable';
@@ -16,6 +17,7 @@ import { TrendSheet } from './TrendSheet';
 export function TrendCard(chart: TrendChart): ReactElement {
   const { trend, title, positiveColor, formatValue } = chart;
   const { t } = useTranslation();
+  const isShort = useIsShortWindow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const value = formatValue(trend.average.meanMs);
   const summary = t('log.trend.summary', { title, value, count: trend.average.morningCount });
@@ -31,7 +33,7 @@ export function TrendCard(chart: TrendChart): ReactElement {
           <Text variant="caption" color="textMuted">
             {title}
           </Text>
-          <Text variant="figureLarge" size={22}>
+          <Text variant="figureLarge" size={isShort ? 18 : 22}>
             {value}
           </Text>
           <View style={styles.plot}>

@@ -69,7 +69,6 @@ function AboutSection(): ReactElement {
           icon="globe"
           label={t('settings.language')}
           value={t('settings.languageName')}
-          description={t('settings.languageDescription')}
           actionIcon="external-link"
           onPress={() => openSystemSettings('app')}
         />
