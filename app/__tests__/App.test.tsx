@@ -1,3 +1,4 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
@@ -140,3 +141,32 @@ describe('with a screen reader in French', () => {
     expect(app.device.audioOutput.players).toEqual([]);
   });
 });
+
+test.each(['Clock', 'Log', 'Bookmarks', 'Settings'])(
+  'every control of the %s tab has a name',
+  async (tab) => {
+    const app = await renderApp();
+
+    await app.openTab(tab);
+
+    const controls = screen.getAllByRole(/button|tab$|radio$|checkbox|switch|adjustable/);
+    controls.forEach((control) => expect(control).toHaveAccessibleName());
+  },
+);
+
+test.each([
+  [false, true],
+  [true, false],
+])(
+  'after Reduce Motion changes to %s, a sheet slides in: %s',
+  async (isEnabled, expectedIsSliding) => {
+    const app = await renderApp();
+    const { calls } = jest.mocked(AccessibilityInfo.addEventListener).mock;
+    const [, handleChange] = calls.findLast(([eventName]) => eventName === 'reduceMotionChanged');
+    await app.runAction(() => handleChange(isEnabled));
+
+    await app.pressButton('Nap');
+
+    expect(screen.UNSAFE_getByType(BottomSheet.type).props.animateOnMount).toBe(expectedIsSliding);
+  },
+);
