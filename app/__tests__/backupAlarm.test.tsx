@@ -231,6 +231,33 @@ test('Home can turn off the backup of a night that was never saved', async () =>
   expect(app.device.alarmScheduler.getPendingTimes()).toEqual([]);
 });
 
+describe('after a relaunch that follows an unsaved change to 05:00', () => {
+  async function relaunchAfterUnsavedChange() {
+    allowErrorLog();
+    const app = await renderNight();
+    app.device.sqlStorage.writeMode = 'failing';
+    await app.pressButton(/Change the wake time/);
+    await app.enterText('Time', '5:00');
+    await app.pressButton('Save');
+    await app.relaunchApp();
+    return app;
+  }
+
+  test('Night mode shows the earlier backup', async () => {
+    await relaunchAfterUnsavedChange();
+
+    expect(screen.getByText('Backup alarm set for 5:21 · Turn off')).toBeOnTheScreen();
+  });
+
+  test('the earlier backup rings', async () => {
+    const app = await relaunchAfterUnsavedChange();
+
+    await app.jumpClockTo('2027-02-09T05:21');
+
+    expect(screen.getByRole('button', { name: 'Stop alarm' })).toBeOnTheScreen();
+  });
+});
+
 describe('the first "Good night"', () => {
   function renderFirstNight(permissionResponse) {
     return renderNight({

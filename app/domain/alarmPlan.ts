@@ -19,13 +19,15 @@ export interface AlarmPlanInputs extends WeekdayAlarmInputs {
   storedBackupAt: Date | null;
   /** The ids of the open night and of recently closed ones. */
   knownNightIds: readonly string[];
+  /** True once a night that was planned since the launch has its backup. It replaces an orphan. */
+  hasNewBackup: boolean;
 }
 
 export interface AlarmPlan {
   weekdayAlarms: Alarm[];
   /** Existing alarms to cancel. */
   obsoleteAlarms: Alarm[];
-  /** The backup of a night whose row was never written. It stays, since the user relies on it. */
+  /** The backup of a night or an earlier wake time that was never stored. The user relies on it. */
   orphanAlarm: Alarm | null;
 }
 
@@ -42,11 +44,12 @@ function isBackupInUse(alarm: Alarm, { openNight, storedBackupAt, now }: AlarmPl
   return alarm.fireAt > now && !(openNight.backupState === 'scheduled' && isReplacementStored);
 }
 
-function findOrphanAlarm(alarms: Alarm[], inputs: AlarmPlanInputs): Alarm | null {
-  const { openNight, knownNightIds } = inputs;
-  if (openNight?.backupState === 'scheduled' && !openNight.isNap) return null;
-  const nightAlarms = alarms.filter((alarm) => alarm.kind === 'night');
-  return nightAlarms.find((alarm) => !knownNightIds.includes(getAlarmSubject(alarm))) ?? null;
+function isOrphanAlarm(alarm: Alarm, inputs: AlarmPlanInputs): boolean {
+  const { openNight, knownNightIds, hasNewBackup } = inputs;
+  if (alarm.kind !== 'night' || hasNewBackup) return false;
+  const nightId = getAlarmSubject(alarm);
+  if (nightId !== openNight?.id) return !knownNightIds.includes(nightId);
+  return openNight.state === 'sleeping' && alarm.fireAt < openNight.backupAt;
 }
 
 function isDueWeekdayAlarm(alarm: Alarm, { dismissals, now }: AlarmPlanInputs): boolean {
@@ -60,7 +63,7 @@ export function isAlarmExpired(alarm: Alarm, now: Date): boolean {
 /** Compares the OS's scheduled and delivered existingAlarms with the alarms that must exist. */
 export function computeAlarmPlan(inputs: AlarmPlanInputs, existingAlarms: Alarm[]): AlarmPlan {
   const recentAlarms = existingAlarms.filter((alarm) => !isAlarmExpired(alarm, inputs.now));
-  const orphanAlarm = findOrphanAlarm(recentAlarms, inputs);
+  const orphanAlarm = recentAlarms.find((alarm) => isOrphanAlarm(alarm, inputs)) ?? null;
   const retainedAlarms = recentAlarms.filter(
     (alarm) => alarm === orphanAlarm || isDueWeekdayAlarm(alarm, inputs),
   );

@@ -42,6 +42,7 @@ export class AlarmController {
   private snapshot: AlarmSnapshot;
   private readonly knownNightIds: Set<string>;
   private readonly reconciler: AlarmReconciler;
+  private hasNewBackup = false;
   private lastStoppedAlarm: Alarm | null = null;
 
   constructor(
@@ -138,6 +139,7 @@ export class AlarmController {
     // The night can change while the OS answers.
     if (!night || getNightBackup(night).id !== backup.id || night.backupState === 'cancelled')
       return;
+    if (isScheduled && night.backupState === 'pending' && !night.isNap) this.hasNewBackup = true;
     const backupState = isScheduled ? 'scheduled' : 'failed';
     if (night.backupState !== backupState) this.nightController.updateNight({ backupState });
   }
@@ -146,7 +148,7 @@ export class AlarmController {
     // A reconciliation that was already running can report an alarm after the user stopped it.
     if (this.lastStoppedAlarm && isSameAlarm(alarm, this.lastStoppedAlarm)) return;
     const night = this.nightController.getSnapshot().openNight;
-    if (night?.id !== getAlarmSubject(alarm)) {
+    if (!night || getNightBackup(night).id !== alarm.id) {
       this.updateSnapshot({ firedAlarm: alarm, isFiredAlarmStopped: false });
     } else if (!night.backupFired) {
       this.nightController.updateNight({ backupFired: true });
@@ -163,6 +165,7 @@ export class AlarmController {
       dismissals: this.snapshot.dismissals,
       now: services.clock.getNow(),
       platform: services.system.platform,
+      hasNewBackup: this.hasNewBackup,
       knownNightIds: [...this.knownNightIds],
     };
   }

@@ -13,6 +13,7 @@ function computePlanAt(time, dismissedDates = []) {
     openNight: null,
     storedBackupAt: null,
     knownNightIds: [],
+    hasNewBackup: false,
   };
   return computeAlarmPlan(inputs, [DUE_ALARM]);
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,6 +30,7 @@ export function NightStatus({ night }: { night: Night }): ReactElement {
     <View style={styles.list}>
       <SleepSoundLine night={night} />
       <BackupLine night={night} isPermitted={conditions?.notificationPermission === 'granted'} />
+      <OrphanAlarmLine />
       <ScheduleWarnings night={night} />
       {night.captureState !== 'off' && (
         <StatusLine
@@ -102,6 +103,23 @@ function BackupLine({ night, isPermitted }: { night: Night; isPermitted: boolean
       icon="shield-off"
       text={t('nightMode.backup.notPermitted')}
       onPress={() => runTask(requestAlarmPermission())}
+    />
+  );
+}
+
+function OrphanAlarmLine(): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const runTask = useTaskRunner();
+  const alarm = useAlarmStore((state) => state.orphanAlarm);
+  const stopAlarm = useAlarmStore((state) => state.stopAlarm);
+  if (!alarm) return null;
+  const status = t('nightMode.backup.scheduled', { time: formatTime(alarm.fireAt) });
+  return (
+    <StatusLine
+      icon="bell"
+      text={`${status} · ${t('nextAlarm.turnOff')}`}
+      onPress={() => runTask(stopAlarm(alarm))}
     />
   );
 }
