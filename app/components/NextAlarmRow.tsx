@@ -12,6 +12,7 @@ import { useWeekdayAlarmInputs } from 'app/stores/useWeekdayAlarmInputs';
 import { sharedStyles } from 'app/theme/sharedStyles';
 
 import { Button } from './Button';
+import { useIsShortWindow } from './hooks/useIsShortWindow';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -30,6 +31,7 @@ export function NextAlarmRow({ style }: Pick<ViewProps, 'style'>): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
   const navigation = useNavigation();
+  const isShort = useIsShortWindow();
   const runTask = useTaskRunner();
   const alarms = useAlarmStore((state) => state);
   const inputs = useWeekdayAlarmInputs();
@@ -94,7 +96,7 @@ export function NextAlarmRow({ style }: Pick<ViewProps, 'style'>): ReactNode {
       style={style}
       title={formatAlarm(nextAlarm)}
       note={t('nextAlarm.skipped', { day: formatDay(skippedDate) })}
-      actions={[skipAction, undoAction]}
+      actions={isShort ? [undoAction] : [skipAction, undoAction]}
     />
   );
 }
