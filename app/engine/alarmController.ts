@@ -14,6 +14,7 @@ import {
 } from './alarmReconciler';
 import type { EngineContext } from './engineContext';
 import type { NightController } from './nightController';
+import { addTickSource } from './timeout';
 
 const logger = createLogger('alarmController');
 
@@ -42,6 +43,8 @@ export class AlarmController {
   private snapshot: AlarmSnapshot;
   private readonly knownNightIds: Set<string>;
   private readonly reconciler: AlarmReconciler;
+  /** The backup of the latest night, not nap, that the user has planned since the launch. */
+  private plannedBackupId: string | null = null;
   private hasNewBackup = false;
   private lastStoppedAlarm: Alarm | null = null;
 
@@ -53,6 +56,7 @@ export class AlarmController {
     this.snapshot = { ...EMPTY_ALARM_SNAPSHOT, dismissals: storedState.dismissals };
     this.knownNightIds = new Set(storedState.recentNightIds);
     this.reconciler = createAlarmReconciler(context, {
+      clock: addTickSource(context.services.clock, nightController.subscribeToTicks),
       getInputs: () => this.getPlanInputs(),
       onBackupResult: (backup, isScheduled) => this.handleBackupResult(backup, isScheduled),
       onAlarmFired: (alarm) => this.handleAlarmFired(alarm),
@@ -75,6 +79,9 @@ export class AlarmController {
   reconcileAlarms(): void {
     const openNight = this.nightController.getSnapshot().openNight;
     if (openNight) this.knownNightIds.add(openNight.id);
+    if (openNight?.backupState === 'pending' && !openNight.isNap) {
+      this.plannedBackupId = getNightBackup(openNight).id;
+    }
     void this.reconciler.reconcileAlarms();
   }
 
@@ -139,7 +146,7 @@ export class AlarmController {
     // The night can change while the OS answers.
     if (!night || getNightBackup(night).id !== backup.id || night.backupState === 'cancelled')
       return;
-    if (isScheduled && night.backupState === 'pending' && !night.isNap) this.hasNewBackup = true;
+    if (isScheduled && backup.id === this.plannedBackupId) this.hasNewBackup = true;
     const backupState = isScheduled ? 'scheduled' : 'failed';
     if (night.backupState !== backupState) this.nightController.updateNight({ backupState });
   }

@@ -3,6 +3,7 @@ import { computeAlarmPlan, getNightBackup, type AlarmPlanInputs } from 'app/doma
 import { createLogger } from 'app/logger';
 import { createSerialQueue, type EnqueueTask } from 'app/serialQueue';
 import type { AlarmText } from 'app/services/alarmScheduler';
+import type { Clock } from 'app/services/clock';
 
 import type { EngineContext } from './engineContext';
 import { rejectOnTimeout } from './timeout';
@@ -19,6 +20,8 @@ export interface ReconciliationResult {
 }
 
 interface AlarmReconcilerOptions {
+  /** Drives the timeouts, which must also expire on a locked Android phone. */
+  clock: Clock;
   getInputs: () => AlarmPlanInputs;
   onBackupResult: (backup: Alarm, isScheduled: boolean) => void;
   /** Reports a delivered alarm that the user has not yet stopped. */
@@ -37,9 +40,9 @@ export interface AlarmReconciler {
 
 export function createAlarmReconciler(
   { services, writer, t }: EngineContext,
-  { getInputs, onBackupResult, onAlarmFired, onResult }: AlarmReconcilerOptions,
+  { clock, getInputs, onBackupResult, onAlarmFired, onResult }: AlarmReconcilerOptions,
 ): AlarmReconciler {
-  const { alarmScheduler, clock } = services;
+  const { alarmScheduler } = services;
   const enqueueSerially = createSerialQueue();
   const enqueueTask: EnqueueTask = (task) =>
     enqueueSerially(() => rejectOnTimeout(clock, task(), TASK_TIMEOUT_SEC));

@@ -43,6 +43,9 @@ const IDLE_SNAPSHOT: NightSnapshot = {
 export class NightController {
   private readonly emitter = createEmitter<NightSnapshot>();
   readonly subscribe = this.emitter.subscribe;
+  private readonly tickEmitter = createEmitter<void>();
+  /** Reports each second of a running night, also while JS timers are suspended. */
+  readonly subscribeToTicks = this.tickEmitter.subscribe;
   private snapshot = IDLE_SNAPSHOT;
   private session: NightSession | null = null;
   /** Seconds since the backup was last requested. */
@@ -135,6 +138,7 @@ export class NightController {
   }
 
   private handleSecond(now: Date, sincePlayerEventMs: number): void {
+    this.tickEmitter.emit();
     const night = this.requireNight();
     const isAfterSuspension = sincePlayerEventMs > SUSPENSION_THRESHOLD_MS;
     if (isNightExpired(night, now)) this.endNight(null);

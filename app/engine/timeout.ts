@@ -1,6 +1,31 @@
+import { SECOND_MS } from 'app/domain/units';
 import type { Clock } from 'app/services/clock';
 
-/** Rejects when task is still pending after timeoutSec seconds in which JS timers were running. */
+/** Returns clock with a second source of ticks. A listener is called once for each second. */
+export function addTickSource(clock: Clock, subscribeToTicks: Clock['subscribeToSeconds']): Clock {
+  const getSecondIndex = (): number => Math.floor(clock.getNow().getTime() / SECOND_MS);
+  return {
+    getNow: clock.getNow,
+    subscribeToSeconds: (listener) => {
+      let lastSecondIndex = getSecondIndex();
+
+      function handleTick(): void {
+        if (getSecondIndex() === lastSecondIndex) return;
+        lastSecondIndex = getSecondIndex();
+        listener();
+      }
+
+      const unsubscribeFromClock = clock.subscribeToSeconds(handleTick);
+      const unsubscribeFromTicks = subscribeToTicks(handleTick);
+      return () => {
+        unsubscribeFromClock();
+        unsubscribeFromTicks();
+      };
+    },
+  };
+}
+
+/** Rejects when task is still pending after clock has reported timeoutSec whole seconds. */
 export function rejectOnTimeout<Result>(
   clock: Clock,
   task: Promise<Result>,

@@ -94,6 +94,20 @@ describe('when the OS does not schedule the backup', () => {
     expect(await device.listNights()).toMatchObject([{ backupState: 'failed' }]);
   });
 
+  test('a successful retry replaces the old backup of a resumed night', async () => {
+    allowErrorLog();
+    const { device } = await startTestNight();
+    const runtime = await device.launchRuntime();
+    device.alarmScheduler.isSchedulingRefused = true;
+    runtime.nightStore.getState().changeWakeTime('08:00');
+    await flushPromises();
+    device.alarmScheduler.isSchedulingRefused = false;
+
+    await device.advanceClockTo('2027-02-08T23:01');
+
+    expect(device.alarmScheduler.getPendingTimes()).toEqual([new Date('2027-02-09T08:21')]);
+  });
+
   test('a changed wake time keeps the old backup', async () => {
     allowErrorLog();
     const { device, runtime } = await startTestNight();

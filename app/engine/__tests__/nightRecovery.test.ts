@@ -147,6 +147,15 @@ describe('when database writes do not succeed', () => {
       expect(device.audioOutput.listAudibleSources()).toContain('bushWarbler');
     });
 
+    test('the warbler cancels the backup on a locked Android phone', async () => {
+      const { device } = await startUnsavedNight(writeMode);
+      device.lockScreen();
+
+      await device.advanceClockTo('2027-02-09T07:20:30');
+
+      expect(device.alarmScheduler.getPendingTimes()).toEqual([]);
+    });
+
     test('completeNight cancels the backup within 2 s', async () => {
       const { device, runtime } = await startUnsavedNight(writeMode);
 
