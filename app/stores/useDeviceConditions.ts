@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import type { DeviceConditions } from 'app/domain/deviceConditions';
@@ -5,12 +6,14 @@ import { readDeviceConditions } from 'app/engine/deviceConditions';
 
 import { useServices } from './hooks';
 
-/** Polls the device once a second in the foreground, and renders only when a value changes. */
+/** Polls the device once a second while the screen is visible, and renders only on a change. */
 export function useDeviceConditions(): DeviceConditions | null {
   const services = useServices();
+  const isFocused = useIsFocused();
   const [conditions, setConditions] = useState<DeviceConditions | null>(null);
 
   useEffect(() => {
+    if (!isFocused) return;
     let previousJson = '';
 
     async function refreshConditions(): Promise<void> {
@@ -23,7 +26,7 @@ export function useDeviceConditions(): DeviceConditions | null {
 
     void refreshConditions();
     return services.clock.subscribeToSeconds(() => void refreshConditions());
-  }, [services]);
+  }, [services, isFocused]);
 
   return conditions;
 }

@@ -38,6 +38,17 @@ test('the ramp preview stops when another tab opens', async () => {
   expect(app.device.audioOutput.players).toEqual([]);
 });
 
+test('the device is not polled while another tab is open', async () => {
+  const app = await renderApp();
+  await app.openTab('Settings');
+  await app.openTab('Clock');
+  const getMediaVolume = jest.spyOn(app.device.deviceStatus, 'getMediaVolume');
+
+  await app.jumpClockTo('2027-02-08T23:00:01');
+
+  expect(getMediaVolume).not.toHaveBeenCalled();
+});
+
 test('the language row opens the system settings', async () => {
   const app = await renderSettings();
 
