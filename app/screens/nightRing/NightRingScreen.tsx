@@ -76,6 +76,10 @@ function NightContent({ detail }: { detail: NightDetail }): ReactElement {
   );
 }
 
+const MAX_HEADING_SIZE = 22;
+/** The window width, in font sizes, at which a long date range fits on one line. */
+const HEADING_WIDTH_EM = 17.5;
+
 function NightHeading({ night }: { night: Night }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -99,7 +103,7 @@ function NightHeading({ night }: { night: Night }): ReactElement {
       <Text
         role="heading"
         variant="heading"
-        size={Math.min(22, Math.floor(width / 17.5))}
+        size={Math.min(MAX_HEADING_SIZE, Math.floor(width / HEADING_WIDTH_EM))}
         align="center"
       >
         {heading}
